@@ -1,0 +1,31 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/bench/peers', '<rootDir>/dist'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.phone.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      setupFiles: ['<rootDir>/test/support/sqliteRealm.js'],
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      // These ship as ES modules only.
+      transformIgnorePatterns: [
+        '/node_modules/(?!(uuid|jose|openid-client|oauth4webapi|@tus|srvx)/)',
+      ],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};

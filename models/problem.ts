@@ -1,0 +1,27 @@
+/** A failure worded for the user: what happened, and what to do about it. */
+export class Problem extends Error {
+  readonly detail: string | undefined;
+
+  constructor(message: string, detail?: string) {
+    super(message);
+    this.name = 'Problem';
+    this.detail = detail;
+  }
+}
+
+export function storageFull(): Problem {
+  return new Problem('This phone is out of storage', 'Free some space, then try again.');
+}
+
+// SQLite, Android, iOS and browsers each say it in their own words.
+const STORAGE_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
+
+export function toProblem(error: unknown): Problem {
+  if (error instanceof Problem) return error;
+  const cause = String(error);
+  return STORAGE_FULL.test(cause) ? storageFull() : new Problem('Something went wrong', cause);
+}
+
+export function toSentence({ message, detail }: Problem): string {
+  return detail ? `${message.replace(/\.$/, '')}. ${detail}` : message;
+}
