@@ -1,0 +1,18 @@
+import { resolve } from 'node:path';
+import { buildSync } from 'esbuild';
+
+// Bundles the server's own code with models/. Its packages stay in node_modules.
+buildSync({
+  absWorkingDir: resolve(__dirname, '..'),
+  entryPoints: { main: 'server/src/main.ts', admin: 'server/src/admin/main.ts' },
+  outdir: process.argv[2] ?? 'server/dist',
+  outExtension: { '.js': '.mjs' },
+  // Given here because the root tsconfig extends Expo's, which a server-only install lacks.
+  tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./*'] } } },
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  logLevel: 'info',
+});
