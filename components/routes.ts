@@ -1,0 +1,42 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Applications: undefined;
+  Sync: undefined;
+  Profiles: undefined;
+};
+
+/** A `round` is the round's name. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without an application, it lists across all of them. */
+  EntryList: { applicationId?: string; filter?: string };
+  EntryForm: { applicationId: string; entryId?: string; assetId?: string; round?: string };
+  FindAsset: { scan?: boolean } | undefined;
+  Asset: { assetId: string };
+  Round: { applicationId: string; round: string };
+  History: { entryId: string };
+  Conflict: { entryId: string };
+  /** With an email, it signs in to that existing profile. */
+  AddProfile: { email?: string } | undefined;
+};
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackProps<'Tabs'>
+>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/styles/layout';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldLabels {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  error?: string | null;
+}
+
+/** The label above any input, and its hint and error below. */
+export function FieldFrame({
+  label,
+  required,
+  hint,
+  error,
+  children,
+}: FieldLabels & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{required ? `${label} *` : label}</Text>
+      {children}
+      {!!error && (
+        <View role="alert" style={styles.error}>
+          <Icon name="alert-circle" size={16} color="danger" />
+          <Text variant="small" color="danger" style={styles.errorText}>
+            {error}
+          </Text>
+        </View>
+      )}
+      {!!hint && (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
+  error: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  errorText: { flex: 1 },
+});

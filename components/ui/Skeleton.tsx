@@ -1,0 +1,43 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { themedStyles } from '@/context/ThemeContext';
+import { RADIUS, SPACE } from '@/styles/layout';
+
+import { Card } from './Card';
+
+/** Stands where cards will be once they are read. */
+export function Skeleton({ rows = 3 }: { rows?: number }): ReactNode {
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)),
+    [opacity],
+  );
+
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row}>
+          <Animated.View style={[styles.lines, pulse]}>
+            <View style={[styles.line, { width: '70%' }]} />
+            <View style={[styles.line, { width: '40%' }]} />
+          </Animated.View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  list: { gap: SPACE.sm },
+  lines: { gap: SPACE.md },
+  line: { height: SPACE.lg, borderRadius: RADIUS.tag, backgroundColor: colors.border },
+}));
