@@ -1,0 +1,26 @@
+import { openSettings } from 'expo-linking';
+import { createCommonDevice } from './common/commonDevice';
+import { camera } from './phone/camera';
+import { databases } from './phone/databases';
+import { locate } from './phone/locate';
+import { mediaFolder } from './phone/mediaFolder';
+import { createSecrets } from './phone/secrets';
+import { createSignInBrowser } from './phone/signInBrowser';
+import type { Device } from './types';
+
+export function createDevice(): Device {
+  const common = createCommonDevice();
+  return {
+    ...common,
+    secrets: createSecrets(common.settings),
+    databases,
+    mediaFolder,
+    camera,
+    locate,
+    signInBrowser: createSignInBrowser(),
+    openSettings,
+    // A phone runs one copy of an app, and stops it to install a newer one.
+    claimStorage: async () => undefined,
+    watchUpdates: () => () => undefined,
+  };
+}
