@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
@@ -44,7 +44,7 @@ export function Screen({ children, footer }: Props): ReactNode {
 /** The readable column, ending clear of the tab bar or the home bar. */
 function useContentStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
-  const clearance = use(BottomTabBarHeightContext) ?? bottom;
+  const clearance = use(TabBarLayoutContext)?.height ?? bottom;
   return { ...COLUMN, gap: SPACE.sm, paddingBottom: clearance + SPACE.xl };
 }
 

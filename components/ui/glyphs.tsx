@@ -5,8 +5,8 @@ export const OWN_GLYPHS = {
   gauge: (
     <>
       <Circle cx={12} cy={12} r={10} />
-      <Circle cx={12} cy={12.5} r={1} />
-      <Path d="M12 12.5l3.6-4.7M6.2 12h.01M7.9 7.9h.01M12 6.2h.01M17.8 12h.01M9 17.5h6" />
+      <Circle cx={12} cy={12} r={0.9} />
+      <Path d="M12 12l4.2-4.2M6 12h.01M7.8 7.8h.01M12 6h.01M18 12h.01M8.8 16.6q1.9-.4 3.2.9 1.3-1.3 3.2-.9" />
     </>
   ),
   scan: (
