@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from '@/context/ThemeContext';
+import { SPACE } from '@/styles/layout';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { useInputStyles } from '../Input';
+import { Notice } from '../Notice';
+import { Picker } from './Picker';
+import { readsTheSame } from './wallTime';
+
+interface Props {
+  /** The accessible name. A `FieldFrame` shows it. */
+  label: string;
+  /** An ISO 8601 instant in UTC. */
+  value: string | undefined;
+  onChange(value: string | undefined): void;
+  disabled?: boolean;
+  invalid?: boolean;
+}
+
+export function DateTimeInput({
+  label,
+  value,
+  onChange,
+  disabled = false,
+  invalid,
+}: Props): ReactNode {
+  const input = useInputStyles();
+  const styles = useStyles();
+  const [incomplete, setIncomplete] = useState(false);
+  // Half-typed text is not part of the value, so only a new picker is rid of it.
+  const [timesCleared, setTimesCleared] = useState(0);
+  const date = value && !Number.isNaN(Date.parse(value)) ? new Date(value) : undefined;
+
+  function pick(picked: Date | undefined): void {
+    setIncomplete(false);
+    if (!picked || !readsTheSame(value, picked)) onChange(picked?.toISOString());
+  }
+
+  function clear(): void {
+    setTimesCleared(timesCleared + 1);
+    pick(undefined);
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={[input.box, styles.box, disabled && input.locked, invalid && styles.invalid]}>
+          <Picker
+            key={timesCleared}
+            label={label}
+            date={date}
+            disabled={disabled}
+            onPick={pick}
+            onIncomplete={setIncomplete}
+          />
+          {!disabled && (!!value || incomplete) && (
+            <IconButton icon="x" label="Clear" onPress={clear} />
+          )}
+        </View>
+        {!disabled && (
+          <Button
+            label="Now"
+            variant="soft"
+            onPress={() => onChange(new Date().toISOString())}
+            style={styles.now}
+          />
+        )}
+      </View>
+      {incomplete && !date && (
+        <Notice
+          tone="warning"
+          title="Fill in both the date and the time, or it is saved as empty"
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { gap: SPACE.sm },
+  // On a narrow phone, Now drops to a line of its own and fills it.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  box: { flexGrow: 100, flexShrink: 1, flexBasis: 276 },
+  now: { flexGrow: 1 },
+  invalid: { borderColor: colors.danger },
+}));
