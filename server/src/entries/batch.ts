@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import {
+  type BatchReply,
+  batchSchema,
+  ERROR_CODES,
+  LIMITS,
+  type OperationResult,
+  operationSchema,
+} from '@/models/protocol';
+import { toInstant } from '@/models/time';
+import { instantSchema } from '@/models/values';
+import type { User } from '@/server/src/accounts/usersSql';
+import { describeFault, parseRequest, Refusal } from '@/server/src/refusal';
+import type { Site } from '@/server/src/site/site';
+import { siteState } from '@/server/src/site/siteSql';
+import { answerOnce } from './answersSql';
+import { applyOperation } from './operation';
+
+// Small operations can each be answered with a large entry.
+const MAX_REPLY_BYTES = 4 * LIMITS.bodyBytes;
+
+// An operation that has an id can be refused alone, whatever else is wrong with it.
+const envelopeSchema = batchSchema.extend({
+  operations: z
+    .array(z.unknown())
+    .max(LIMITS.operationsPerBatch)
+    .pipe(z.array(operationSchema.pick({ opId: true }).loose())),
+});
+
+// Checked again in UTC, where an offset can carry a time into a year that phones cannot read.
+const utcSchema = instantSchema
+  .transform((time) => toInstant(Date.parse(time)))
+  .pipe(instantSchema);
+const utcOperationSchema = operationSchema.extend({ createdAt: utcSchema, updatedAt: utcSchema });
+
+function decide(site: Site, user: User, given: { opId: string }): OperationResult {
+  const { data, error } = utcOperationSchema.safeParse(given);
+  if (!error) return applyOperation(site, user, data);
+  return { opId: given.opId, status: 422, code: 'bad_operation', message: describeFault(error) };
+}
+
+/** Takes a `Batch` as it came off the wire. */
+export function applyBatch(site: Site, user: User, batch: unknown): BatchReply {
+  const { epoch, operations } = parseRequest(envelopeSchema, batch);
+  return site.write(() => {
+    if (epoch !== siteState(site).epoch) {
+      const message = 'The server was restored from a backup. Download the changes first.';
+      throw new Refusal(409, ERROR_CODES.epochChanged, message);
+    }
+    let replyBytes = 0;
+    const results = operations.map((operation) => {
+      const question = { userId: user.id, kind: 'write', opId: operation.opId } as const;
+      const result = answerOnce(site, question, () => decide(site, user, operation));
+      replyBytes += JSON.stringify(result).length;
+      if (replyBytes > MAX_REPLY_BYTES) {
+        throw new Refusal(413, 'too_large', 'Send fewer operations at a time');
+      }
+      return result;
+    });
+    return { results };
+  });
+}

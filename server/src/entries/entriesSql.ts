@@ -1,0 +1,83 @@
+import type { EntryVersion, ServerEntry } from '@/models/protocol';
+import type { Site } from '@/server/src/site/site';
+
+const person = (id: string): string =>
+  `json_object('id', ${id}, 'displayName', (SELECT display_name FROM users WHERE id = ${id}))`;
+
+const SELECT_ENTRY = `
+  SELECT json_object(
+    'id', e.id, 'serverId', CAST(number AS TEXT), 'applicationId', application_id,
+    'version', version, 'opId', op_id, 'configVersion', config_version,
+    'values', json(field_values), 'workflowState', e.workflow_state,
+    'createdBy', ${person('created_by')}, 'updatedBy', ${person('written_by')},
+    'createdAt', created_at, 'updatedAt', captured_at, 'receivedAt', received_at
+  )
+  FROM entries AS e JOIN entry_versions AS v ON v.sequence = e.sequence AND entry_number = number`;
+
+export function findEntry(site: Site, id: string): ServerEntry | undefined {
+  const json = site.sql<string>(`${SELECT_ENTRY} WHERE e.id = ?`).pluck().get(id);
+  return json === undefined ? undefined : (JSON.parse(json) as ServerEntry);
+}
+
+/** The entry whose latest version has this sequence, as JSON text. */
+export function entryJsonAt(site: Site, sequence: number): string {
+  return site.sql(`${SELECT_ENTRY} WHERE v.sequence = ?`).pluck().get(sequence) as string;
+}
+
+/** Makes this the entry's latest version, creating the entry if it is new. */
+export function appendVersion(
+  site: Site,
+  entry: Omit<ServerEntry, 'serverId'>,
+  transition: EntryVersion['transition'],
+): ServerEntry {
+  const { number, sequence } = site
+    .sql(
+      `INSERT INTO entries (id, application_id, workflow_state, created_by, created_at, sequence)
+       VALUES (?, ?, ?, ?, ?, coalesce((SELECT max(sequence) FROM entry_versions), 0) + 1)
+       ON CONFLICT (id) DO UPDATE
+         SET sequence = excluded.sequence, workflow_state = excluded.workflow_state
+       RETURNING number, sequence`,
+    )
+    .get(
+      entry.id,
+      entry.applicationId,
+      entry.workflowState,
+      entry.createdBy.id,
+      entry.createdAt,
+    ) as {
+    number: number;
+    sequence: number;
+  };
+  site
+    .sql(
+      `INSERT INTO entry_versions (
+         sequence, entry_number, version, op_id, config_version, workflow_state,
+         transition_key, transition_label, comment, written_by, captured_at, received_at, field_values
+       ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    )
+    .run(
+      [sequence, number, entry.version, entry.opId, entry.configVersion, entry.workflowState],
+      [transition?.key, transition?.label, transition?.comment],
+      [entry.updatedBy.id, entry.updatedAt, entry.receivedAt, JSON.stringify(entry.values)],
+    );
+  return { ...entry, serverId: String(number) };
+}
+
+/** Oldest first. */
+export function listVersions(site: Site, entryId: string): EntryVersion[] {
+  return site
+    .sql<string>(
+      `SELECT json_object(
+         'version', version, 'by', ${person('written_by')},
+         'values', json(field_values), 'workflowState', workflow_state,
+         'transition', iif(transition_key IS NULL, NULL,
+           json_object('key', transition_key, 'label', transition_label, 'comment', comment)),
+         'capturedAt', captured_at, 'receivedAt', received_at
+       )
+       FROM entry_versions WHERE entry_number = (SELECT number FROM entries WHERE id = ?)
+       ORDER BY version`,
+    )
+    .pluck()
+    .all(entryId)
+    .map((json) => JSON.parse(json) as EntryVersion);
+}
