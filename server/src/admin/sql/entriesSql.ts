@@ -87,3 +87,13 @@ export function statesInUse(site: Site, applicationId: string): string[] {
     .pluck()
     .all(applicationId);
 }
+
+/** Like `site.read`, for work that awaits. The connection must have no other user meanwhile. */
+export async function onOneSnapshot<T>(site: Site, work: () => Promise<T>): Promise<T> {
+  site.db.exec('BEGIN');
+  try {
+    return await work();
+  } finally {
+    if (site.db.inTransaction) site.db.exec('COMMIT');
+  }
+}
