@@ -2,8 +2,10 @@
 export function assetTables(prefix: string): string {
   return `
     CREATE TABLE ${prefix}assets (
-      code_key TEXT NOT NULL,
+      -- The code key, name and area, normalised, with a space on each side of every word.
       words TEXT NOT NULL,
+      -- The code without case or punctuation.
+      code_key TEXT NOT NULL,
       active INTEGER NOT NULL CHECK (active IN (0, 1)),
       id TEXT NOT NULL,
       code TEXT NOT NULL,

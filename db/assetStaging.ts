@@ -13,21 +13,28 @@ export async function beginStaging(sql: Sql): Promise<void> {
 }
 
 export async function stageAssets(sql: Sql, rows: AssetRow[]): Promise<void> {
-  const vocabulary = new Set<string>();
-  const searchable = rows.map(([id, code, name, area, parentId, active]) => {
-    const words = normaliseForSearch(`${name} ${area}`);
-    for (const word of words.split(' ')) vocabulary.add(word);
-    return [compactCode(`${code}`), ` ${words} `, active, id, code, name, area, parentId];
+  // A register repeats its words and areas, so each is normalised once a page.
+  const spellings = new Map<string, string>();
+  const withSpelling = (before: string, text: string): string => {
+    let spelling = spellings.get(text);
+    if (spelling === undefined) spellings.set(text, (spelling = `${normaliseForSearch(text)} `));
+    return before + spelling;
+  };
+  // Indexing, because destructuring runs an iterator per row where there is no JIT.
+  const searchable = rows.map((row) => {
+    const key = compactCode(row[1]);
+    const words = withSpelling(row[2].split(' ').reduce(withSpelling, ` ${key} `), row[3]);
+    return [row[0], row[1], row[2], row[3], row[4], row[5], key, words];
   });
   await sql.query(
-    `INSERT INTO staged_assets (code_key, words, active, id, code, name, area, parent_id)
+    `INSERT INTO staged_assets (id, code, name, area, parent_id, active, code_key, words)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
             value ->> 4, value ->> 5, value ->> 6, value ->> 7
      FROM json_each(?)`,
     [JSON.stringify(searchable)],
   );
   await sql.query('INSERT OR IGNORE INTO staged_asset_words SELECT value FROM json_each(?)', [
-    JSON.stringify([...vocabulary]),
+    JSON.stringify([...spellings.values()].join('').split(' ')),
   ]);
 }
 

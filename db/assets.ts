@@ -1,6 +1,7 @@
 import type { SqlValue } from '@/device/types';
 import type { Asset } from '@/models/asset';
 import { compactCode } from '@/models/searchText';
+import { IN_LIST } from './bulk';
 import type { Sql } from './database';
 
 type StoredAsset = Omit<Asset, 'active'> & { active: number };
@@ -48,7 +49,7 @@ function meantBy(code: string, lookalikes: Asset[]): Asset | undefined {
  */
 export async function assetsByCodes(sql: Sql, codes: string[]): Promise<Map<string, Asset>> {
   const lookalikes = new Map(codes.map((code): [string, Asset[]] => [compactCode(code), []]));
-  const candidates = await selectAssets(sql, 'WHERE code_key IN (SELECT value FROM json_each(?))', [
+  const candidates = await selectAssets(sql, `WHERE code_key ${IN_LIST}`, [
     JSON.stringify([...lookalikes.keys()]),
   ]);
   for (const asset of candidates) lookalikes.get(compactCode(asset.code))?.push(asset);

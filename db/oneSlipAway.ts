@@ -1,7 +1,10 @@
 const KEYS = 'abcdefghijklmnopqrstuvwxyz0123456789';
+/** Shorter words are one slip from too many others, and longer ones were not typed by hand. */
+const CORRECTABLE = /^.{4,40}$/;
 
 /** Every spelling with one character dropped, added, changed, or swapped with its neighbour. */
 export function oneSlipAway(word: string): string[] {
+  if (!CORRECTABLE.test(word)) return [];
   const characters = [...word];
   const keys = [...new Set([...KEYS, ...characters])];
   const spellings = keys.map((key) => word + key);

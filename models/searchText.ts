@@ -1,3 +1,4 @@
+const ASCII = /^[ -~]*$/;
 const ACCENTS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
 
@@ -17,18 +18,22 @@ const PLAIN_SPELLINGS: Record<string, string> = {
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join('')}]`, 'g');
 
-/** Lower-case words of any script, without accents or punctuation, one space apart. */
-export function normaliseForSearch(text: string): string {
+function fold(text: string): string {
+  // Most text has no accents to look for, and a download folds every asset's code.
+  if (ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
-    .replace(SEPARATORS, ' ')
-    .trim();
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_SPELLINGS[letter] ?? letter);
+}
+
+/** Lower-case words of any script, without accents or punctuation, one space apart. */
+export function normaliseForSearch(text: string): string {
+  return fold(text).replace(SEPARATORS, ' ').trim();
 }
 
 /** What `10-P-1042A` and `10p 1042a` have in common. */
 export function compactCode(text: string): string {
-  return normaliseForSearch(text).replaceAll(' ', '');
+  return fold(text).replace(SEPARATORS, '');
 }
