@@ -77,6 +77,8 @@ export interface SignInBrowser {
 /** What the app needs from hardware and the system. */
 export interface Device {
   appVersion: string;
+  /** The server that the app came from, where it came from one, as a web build does. */
+  suggestedAddress: string;
   /** For what is not secret: the server address, the profiles, the theme. */
   settings: TextStore;
   /** For tokens. Keys hold only letters, digits, `.`, `-` and `_`. */

@@ -7,9 +7,9 @@ const EXACT_DIGITS = 15;
 // Arabic, Persian, Devanagari and Bengali keypads type their own digits.
 const NATIVE_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
 
-export function decimalMarkOf(locale?: string): DecimalMark {
-  return new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
-}
+export const LOCAL_DECIMAL_MARK: DecimalMark = new Intl.NumberFormat().format(1.5).includes(',')
+  ? ','
+  : '.';
 
 function toAscii(text: string): string {
   return text

@@ -1,0 +1,31 @@
+import { type EntryRecord, savedValuesOf } from '@/models/entry';
+import type { Reading } from '@/models/readings';
+import type { Sql } from './database';
+
+const ENTRIES_IN_TREND = 12;
+
+/** By field key, newest first. */
+export type ReadingsByField = Partial<Record<string, Reading[]>>;
+
+/** The numbers saved for an asset before the given entry. */
+export async function earlierReadings(
+  sql: Sql,
+  { applicationId, assetId, entryId }: { applicationId: string; assetId: string; entryId: string },
+): Promise<ReadingsByField> {
+  const rows = await sql.query<{ record: string }>(
+    `SELECT record FROM entries
+     WHERE asset_id = ? AND +application_id = ? AND is_created AND status IS NOT NULL
+       AND created_at < coalesce((SELECT created_at FROM entries WHERE id = ? AND is_created), 9e18)
+     ORDER BY created_at DESC LIMIT ?`,
+    [assetId, applicationId, entryId, ENTRIES_IN_TREND],
+  );
+  const readings = new Map<string, Reading[]>();
+  for (const row of rows) {
+    const record = JSON.parse(row.record) as EntryRecord;
+    for (const [key, value] of Object.entries(savedValuesOf(record) ?? {})) {
+      if (typeof value === 'number')
+        readings.set(key, [...(readings.get(key) ?? []), { value, at: record.createdAt }]);
+    }
+  }
+  return Object.fromEntries(readings);
+}

@@ -1,0 +1,124 @@
+import { baseOf, type EntryRecord, NO_BASE, type Write } from './entry';
+import type { Operation, OperationResult, ServerEntry } from './protocol';
+import { queuedAt } from './syncItem';
+import { toInstant } from './time';
+
+// What syncing does to an entry. Each gives the next record and changes nothing itself.
+
+/** When something came from the server, and under which epoch. */
+export interface Receipt {
+  epoch: string;
+  now: number;
+}
+
+export function withServerCopy(
+  record: EntryRecord,
+  entry: ServerEntry,
+  { epoch, now }: Receipt,
+): EntryRecord {
+  if (record.server && record.serverEpoch === epoch && record.server.version >= entry.version)
+    return record;
+  return {
+    ...record,
+    server: entry,
+    serverEpoch: epoch,
+    createdAt: entry.createdAt,
+    syncedAt: toInstant(now),
+  };
+}
+
+/** What goes to the server next, if it is already frozen. */
+export function frozenWriteOf(record: EntryRecord): Write | null {
+  return record.resend ? record.accepted : record.inFlight;
+}
+
+export function frozen(record: EntryRecord, newOpId: () => string): EntryRecord {
+  const { saved } = record;
+  if (frozenWriteOf(record) || !saved) return record;
+  const base = record.base ?? NO_BASE;
+  const operation: Operation = {
+    opId: newOpId(),
+    op: base.opId === null ? 'create' : 'update',
+    id: record.id,
+    applicationId: record.applicationId,
+    configVersion: saved.configVersion,
+    version: base.version,
+    baseOpId: base.opId,
+    values: saved.values,
+    createdAt: record.createdAt,
+    updatedAt: saved.savedAt,
+  };
+  return { ...record, inFlight: { operation, base }, saved: { ...saved, stage: 'sent' } };
+}
+
+export function afterRestore(record: EntryRecord, now: number): EntryRecord {
+  return record.accepted ? { ...record, resend: true, queue: queuedAt(now) } : record;
+}
+
+/** A restored server has lost the accepted write and now refuses it, so it is unsent work again. */
+function withAcceptanceUndone(record: EntryRecord, { operation, base }: Write): EntryRecord {
+  const undone = { ...record, accepted: null, resend: false };
+  if (record.saved) {
+    const builtOnIt = record.base?.opId === operation.opId;
+    return {
+      ...undone,
+      base: builtOnIt ? base : record.base,
+      saved: { ...record.saved, stage: 'unsent' },
+    };
+  }
+  const { values, configVersion, updatedAt } = operation;
+  return { ...undone, base, saved: { values, configVersion, savedAt: updatedAt, stage: 'sent' } };
+}
+
+export function refused(record: EntryRecord, reason: string, now: number): EntryRecord {
+  if (!record.saved) return record;
+  return {
+    ...record,
+    saved: { ...record.saved, stage: 'refused' },
+    queue: { ...queuedAt(now), state: 'failed', lastError: reason },
+  };
+}
+
+function withAcceptance(record: EntryRecord, entry: ServerEntry, receipt: Receipt): EntryRecord {
+  const next = record.resend
+    ? { ...record, resend: false }
+    : {
+        ...record,
+        accepted: record.inFlight,
+        inFlight: null,
+        base: baseOf(entry),
+        saved: record.saved?.stage === 'unsent' ? record.saved : null,
+      };
+  return withServerCopy({ ...next, queue: next.saved && queuedAt(receipt.now) }, entry, receipt);
+}
+
+export function withAnswer(
+  record: EntryRecord,
+  result: OperationResult,
+  receipt: Receipt,
+): EntryRecord {
+  const write = frozenWriteOf(record);
+  if (write?.operation.opId !== result.opId) return record;
+  if (result.status === 200) return withAcceptance(record, result.entry, receipt);
+
+  const answered = {
+    ...(record.resend ? withAcceptanceUndone(record, write) : record),
+    inFlight: null,
+  };
+  const queue = queuedAt(receipt.now);
+  if (result.status === 409) {
+    const saved = answered.saved && { ...answered.saved, stage: 'unsent' as const };
+    return withServerCopy(
+      { ...answered, saved, queue: { ...queue, state: 'conflict' } },
+      result.entry,
+      receipt,
+    );
+  }
+  // A Save made meanwhile may be the correction, so it gets an answer of its own.
+  if (answered.saved?.stage === 'unsent') return { ...answered, queue };
+  return refused(
+    answered,
+    result.message ?? `The server refused this entry (${result.status}).`,
+    receipt.now,
+  );
+}

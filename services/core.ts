@@ -1,0 +1,26 @@
+import type { ServerApi } from '@/api/serverApi';
+import type { ProfileDatabases } from '@/db/database';
+import { Problem } from '@/models/problem';
+import type { ServerConnection } from '@/models/profile';
+import type { ConnectionMonitor } from '@/sync/connectionMonitor';
+import type { Phone } from '@/sync/phone';
+import type { Registry } from './registry';
+
+/** What all services share. */
+export interface Core extends Phone {
+  monitor: ConnectionMonitor;
+  registry: Registry;
+  databases: ProfileDatabases;
+  inForeground(): boolean;
+  newId(): string;
+}
+
+export function connectedServer({ stores }: Phone): ServerConnection {
+  const { server } = stores.connection.getState();
+  if (!server) throw new Problem('Connect to a server first');
+  return server;
+}
+
+export function serverApi(phone: Phone): ServerApi {
+  return phone.serverAt(connectedServer(phone).baseUrl);
+}

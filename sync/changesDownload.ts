@@ -1,0 +1,75 @@
+import { ApiError } from '@/api/apiError';
+import type { SessionApi } from '@/api/serverApi';
+import type { Sql } from '@/db/database';
+import { readFact, writeFact } from '@/db/facts';
+import {
+  doubtServerCopies,
+  dropUnconfirmedCopies,
+  requeueAcceptedWrites,
+  storeServerCopies,
+} from '@/db/serverCopies';
+import { hasStaleEntries, refreshStaleEntries } from '@/db/upkeep';
+import type { Changes } from '@/models/protocol';
+import { createAdaptiveSize } from './adaptiveSize';
+import { downloadAssets } from './assetDownload';
+import { downloadConfig } from './configDownload';
+import { fetchPage } from './pages';
+import type { ProfileContext } from './profileContext';
+
+const ENTRIES_PER_PAGE = { min: 1, start: 200, max: 800 };
+
+/** Stores a page with its cursor, and says whether there is more to ask for. */
+async function storePage(sql: Sql, page: Changes, now: number): Promise<boolean> {
+  const { epoch, scope } = page;
+  const feed = await readFact(sql, 'feed');
+  if (feed && (feed.epoch !== epoch || feed.scope !== scope)) {
+    if (feed.epoch !== epoch) await requeueAcceptedWrites(sql, now);
+    await doubtServerCopies(sql);
+    await writeFact(sql, 'assetDbVersion', null);
+    await writeFact(sql, 'configTag', '');
+    await writeFact(sql, 'feed', { epoch, scope, cursor: '' });
+    return true;
+  }
+  if (page.more && page.cursor === feed?.cursor) throw ApiError.unreadable();
+  await storeServerCopies(sql, page.entries, { epoch, now });
+  await writeFact(sql, 'feed', { epoch, scope, cursor: page.cursor });
+  if (!page.more) await dropUnconfirmedCopies(sql);
+  return page.more;
+}
+
+/**
+ * Notes the epoch and scope before a download of assets, so that any later change of the user's
+ * areas is noticed, and so that entries can be sent before the first download of entries.
+ */
+export async function anchorFeed({ db, clock }: ProfileContext, api: SessionApi): Promise<void> {
+  const feed = await db.read((sql) => readFact(sql, 'feed'));
+  const page = await api.changes({ cursor: feed?.cursor ?? '', limit: 1 });
+  await db.write((sql) => storePage(sql, page, clock.now()));
+}
+
+/** Brings entries, definitions and assets up to date, pausing after each page so that sends go on. */
+export async function* downloadChanges(
+  context: ProfileContext,
+  api: SessionApi,
+): AsyncGenerator<unknown, void> {
+  const { db, clock } = context;
+  const size = createAdaptiveSize(clock, ENTRIES_PER_PAGE);
+  for (;;) {
+    const feed = await db.read((sql) => readFact(sql, 'feed'));
+    const page = await fetchPage(context, size, (limit) =>
+      api.changes({ cursor: feed?.cursor ?? '', limit }),
+    );
+    if (page.configTag !== (await db.read((sql) => readFact(sql, 'configTag'))))
+      await downloadConfig(context, api);
+    while (await db.read(hasStaleEntries)) yield await db.write(refreshStaleEntries);
+
+    if (await db.write((sql) => storePage(sql, page, clock.now()))) {
+      yield;
+      continue;
+    }
+    if (page.assetDbVersion !== (await db.read((sql) => readFact(sql, 'assetDbVersion')))) {
+      yield* downloadAssets(context, api);
+    }
+    return;
+  }
+}

@@ -1,0 +1,110 @@
+import { ApiError, failedAs } from '@/api/apiError';
+import { connectionFrom } from '@/models/profile';
+import type { ServerStatus } from '@/models/protocol';
+import { SECOND } from '@/models/time';
+import type { Phone } from './phone';
+
+export const PROBE_INTERVAL = 15 * SECOND;
+
+/** Online means a link and an answer from our own server; a plant's Wi-Fi often has no internet. */
+export interface ConnectionMonitor {
+  /** Asks for the server's status, which also renews the licence state. True if online. */
+  check(): Promise<boolean>;
+  /** Known to be offline, as opposed to not yet checked. */
+  isDown(): boolean;
+  /** Whether a request failed for lack of a connection. A timeout shows Offline until disproved. */
+  explains(error: unknown): Promise<boolean>;
+  start(onReconnect: () => void): void;
+  stop(): void;
+}
+
+export function createConnectionMonitor({
+  device,
+  clock,
+  serverAt,
+  stores,
+}: Phone): ConnectionMonitor {
+  const store = stores.connection;
+  let linked = true;
+  let down = false;
+  let lastJudged: unknown;
+  let checking: Promise<boolean> | null = null;
+  let cancelProbe: (() => void) | undefined;
+  let watching: { onReconnect: () => void; unwatch: () => void } | null = null;
+
+  function settle(online: boolean): boolean {
+    const returned = online && down;
+    down = !online;
+    store.setState({ online });
+    cancelProbe?.();
+    if (down && linked && watching) cancelProbe = clock.after(PROBE_INTERVAL, () => void check());
+    if (returned) watching?.onReconnect();
+    return online;
+  }
+
+  function adopt(status: ServerStatus): boolean {
+    const { server } = store.getState();
+    if (!server) return false;
+    if (status.instanceId !== server.id) {
+      store.setState({ otherServer: true });
+      return false;
+    }
+    store.setState({
+      server: connectionFrom(server.baseUrl, status, clock.now()),
+      otherServer: false,
+      clockOffsetMs: Date.parse(status.serverTime) - clock.now(),
+    });
+    return true;
+  }
+
+  function check(): Promise<boolean> {
+    const { server } = store.getState();
+    if (!server) return Promise.resolve(false);
+    if (checking) return checking;
+    const thisCheck: Promise<boolean> = serverAt(server.baseUrl)
+      .status()
+      .catch(() => null)
+      .then((status) => {
+        // The link changed meanwhile, so this answer is about a network that is gone.
+        if (checking !== thisCheck) return checking ?? !down;
+        checking = null;
+        return settle(status !== null && adopt(status));
+      });
+    checking = thisCheck;
+    return thisCheck;
+  }
+
+  function onLink(nowLinked: boolean): void {
+    if (nowLinked === linked && !down) return;
+    linked = nowLinked;
+    checking = null;
+    if (linked) void check();
+    else settle(false);
+  }
+
+  return {
+    check,
+    isDown: () => down,
+    async explains(error) {
+      if (!failedAs(error, 'timeout', 'unreachable', 'unreadable')) return false;
+      // One failure passes through several callers, and needs only one status call.
+      if (down || error === lastJudged) return down;
+      lastJudged = error;
+      if (failedAs(error, 'timeout')) store.setState({ online: false });
+      return !(await check());
+    },
+    start(onReconnect) {
+      watching = { onReconnect, unwatch: device.watchLink(onLink) };
+    },
+    stop() {
+      watching?.unwatch();
+      watching = null;
+      cancelProbe?.();
+    },
+  };
+}
+
+/** Comes before any use of a token, which must never go to another server. */
+export async function requireOnline(monitor: ConnectionMonitor): Promise<void> {
+  if (!(await monitor.check())) throw ApiError.unreachable('This needs a connection.');
+}
