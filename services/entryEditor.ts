@@ -47,7 +47,7 @@ export function createEntryEditor(
   const { application } = opened;
   const entryId = opened.record.id;
   const form = createForm(opened, clock);
-  const writeEntry = createEntryWriter(context, opened);
+  const writeEntry = createEntryWriter(context, opened.record);
   const autosave = createAutosave(opened, form, writeEntry, clock);
   const inputs = (): Values => form.store.getState().inputs;
   let capturing = false;
