@@ -5,15 +5,22 @@ import type { Databases } from '../types';
 /** expo-sqlite's pool of files in a browser. */
 const FILE_SLOTS = 6;
 
-const fileName = (profileId: string): string => `${profileId}.db`;
+const databaseOf = (profileId: string): string => `${profileId}.db`;
+const journalOf = (profileId: string): string => `${databaseOf(profileId)}-journal`;
 
 export const databases: Databases = {
   // One slot stays free for the journal of the transaction under way.
   capacity: FILE_SLOTS - 1,
-  open: (profileId) =>
-    openSqlite({ name: fileName(profileId), pragmas: 'PRAGMA temp_store = MEMORY' }),
+  async open(profileId) {
+    // Reading the version makes SQLite undo what a page that closed mid-transaction had written.
+    const pragmas = 'PRAGMA temp_store = MEMORY; PRAGMA schema_version';
+    const connection = await openSqlite({ name: databaseOf(profileId), pragmas });
+    // If there was nothing to undo, SQLite leaves that page's journal in the one free slot.
+    await deleteDatabaseAsync(journalOf(profileId));
+    return connection;
+  },
   async remove(profileId) {
-    await deleteDatabaseAsync(fileName(profileId));
-    await deleteDatabaseAsync(`${fileName(profileId)}-journal`);
+    await deleteDatabaseAsync(journalOf(profileId));
+    await deleteDatabaseAsync(databaseOf(profileId));
   },
 };
