@@ -9,6 +9,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.phone.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
 });
 
 module.exports = {
