@@ -1,6 +1,6 @@
 import type { Round } from '@/models/application';
 import type { Asset } from '@/models/asset';
-import { savedValuesOf } from '@/models/entry';
+import { isCreated, savedValuesOf } from '@/models/entry';
 import { SKIP_REASON_FIELD } from '@/models/form';
 import { currentPeriod, type Period } from '@/models/rounds';
 import { assetsByCodes } from './assets';
@@ -15,6 +15,8 @@ export interface Stop {
   /** What was saved here in this period; a reading counts before a skip. */
   entry: ListedEntry | null;
   skipReason: string | null;
+  /** A new entry that this user began here in this period, and has not saved. */
+  draftId: string | null;
 }
 
 export interface RoundProgress {
@@ -42,12 +44,16 @@ export async function roundProgress(
   const assets = round.assets
     .flatMap((code) => byCode.get(code) ?? [])
     .filter((asset) => asset.active);
-  const entries = await loadEntries(
+  const begun = await loadEntries(
     sql,
     `SELECT row FROM entries WHERE asset_id ${IN_LIST} AND created_at >= ? AND created_at < ?
-       AND +application_id = ? AND is_created AND status IS NOT NULL`,
+       AND +application_id = ? AND status IS NOT NULL`,
     [JSON.stringify(assets.map(({ id }) => id)), period.start, period.end, applicationId],
     'e.created_at',
+  );
+  const entries = begun.filter(({ record }) => isCreated(record));
+  const drafts = new Map(
+    begun.filter(({ record }) => !isCreated(record)).map(({ assetId, id }) => [assetId, id]),
   );
   const skipsFirst = [
     ...entries.filter(skipReasonOf),
@@ -56,7 +62,13 @@ export async function roundProgress(
   const latest = new Map(skipsFirst.map((entry) => [entry.assetId, entry]));
   const stops = assets.map((asset, index): Stop => {
     const entry = latest.get(asset.id);
-    return { position: index + 1, asset, entry: entry ?? null, skipReason: skipReasonOf(entry) };
+    return {
+      position: index + 1,
+      asset,
+      entry: entry ?? null,
+      skipReason: skipReasonOf(entry),
+      draftId: drafts.get(asset.id) ?? null,
+    };
   });
   return {
     period,
