@@ -12,6 +12,7 @@ export function createDevice(): Device {
   const common = createCommonDevice();
   return {
     ...common,
+    suggestedAddress: '',
     secrets: createSecrets(common.settings),
     databases,
     mediaFolder,

@@ -1,6 +1,6 @@
 import { camera } from './browser/camera';
 import { claimStorage } from './browser/claimStorage';
-import { databases } from './browser/databases';
+import { createDatabases } from './browser/databases';
 import { locate } from './browser/locate';
 import { createMediaFolders } from './browser/mediaFolders';
 import { createSecrets } from './browser/secrets';
@@ -9,11 +9,18 @@ import { watchUpdates } from './browser/updates';
 import { createCommonDevice } from './common/commonDevice';
 import type { Device } from './types';
 
+/** The server that served this page, which it did under /app/. */
+function servingAddress(): string {
+  const { host, pathname } = new URL('../', window.location.href);
+  return host + pathname.slice(0, -1);
+}
+
 export function createDevice(): Device {
   return {
     ...createCommonDevice(),
+    suggestedAddress: servingAddress(),
     secrets: createSecrets(),
-    databases,
+    databases: createDatabases(),
     mediaFolder: createMediaFolders(),
     camera,
     locate,

@@ -1,6 +1,8 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
+import { del, keys, set } from 'idb-keyval';
 import { openSqlite } from '../common/sqlite';
-import type { Databases } from '../types';
+import type { Databases, SqlConnection } from '../types';
+import { createDurableStore } from './durableStore';
 
 /** expo-sqlite's pool of files in a browser. */
 const FILE_SLOTS = 6;
@@ -8,19 +10,43 @@ const FILE_SLOTS = 6;
 const databaseOf = (profileId: string): string => `${profileId}.db`;
 const journalOf = (profileId: string): string => `${databaseOf(profileId)}-journal`;
 
-export const databases: Databases = {
-  // One slot stays free for the journal of the transaction under way.
-  capacity: FILE_SLOTS - 1,
-  async open(profileId) {
-    // Reading the version makes SQLite undo what a page that closed mid-transaction had written.
-    const pragmas = 'PRAGMA temp_store = MEMORY; PRAGMA schema_version';
-    const connection = await openSqlite({ name: databaseOf(profileId), pragmas });
-    // If there was nothing to undo, SQLite leaves that page's journal in the one free slot.
-    await deleteDatabaseAsync(journalOf(profileId));
-    return connection;
-  },
-  async remove(profileId) {
-    await deleteDatabaseAsync(journalOf(profileId));
-    await deleteDatabaseAsync(databaseOf(profileId));
-  },
-};
+function connect(profileId: string): Promise<SqlConnection> {
+  return openSqlite({ name: databaseOf(profileId), pragmas: 'PRAGMA temp_store = MEMORY' });
+}
+
+/** A page that closes mid-transaction leaves its journal in the slot that every write needs. */
+async function freeJournalSlot(profileId: string): Promise<void> {
+  const connection = await connect(profileId);
+  // A read undoes what was half written. If nothing was, SQLite leaves the journal where it is.
+  await connection.exec('PRAGMA schema_version').finally(() => connection.close());
+  await deleteDatabaseAsync(journalOf(profileId));
+}
+
+export function createDatabases(): Databases {
+  // The pool cannot list its files.
+  const profileIds = createDurableStore('databases');
+  let recovered = false;
+
+  async function recoverAll(): Promise<void> {
+    for (const profileId of await keys<string>(profileIds)) {
+      // A damaged database fails when it is opened for use, and must not hold up the others.
+      await freeJournalSlot(profileId).catch(() => undefined);
+    }
+    recovered = true;
+  }
+
+  return {
+    // One slot stays free for the journal of the transaction under way.
+    capacity: FILE_SLOTS - 1,
+    async open(profileId) {
+      if (!recovered) await recoverAll();
+      await set(profileId, true, profileIds);
+      return connect(profileId);
+    },
+    async remove(profileId) {
+      await deleteDatabaseAsync(databaseOf(profileId));
+      await deleteDatabaseAsync(journalOf(profileId));
+      await del(profileId, profileIds);
+    },
+  };
+}
