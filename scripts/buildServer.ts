@@ -5,7 +5,7 @@ import { buildSync } from 'esbuild';
 buildSync({
   absWorkingDir: resolve(__dirname, '..'),
   entryPoints: { main: 'server/src/main.ts', admin: 'server/src/admin/main.ts' },
-  outdir: process.argv[2] ?? 'server/dist',
+  outdir: 'server/dist',
   outExtension: { '.js': '.mjs' },
   // Given here because the root tsconfig extends Expo's, which a server-only install lacks.
   tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./*'] } } },

@@ -54,7 +54,7 @@ export const MIGRATIONS = [
 
   CREATE TABLE assets (
     id INTEGER PRIMARY KEY,
-    code TEXT NOT NULL UNIQUE,
+    code TEXT NOT NULL UNIQUE COLLATE NOCASE,
     name TEXT NOT NULL,
     area TEXT NOT NULL,
     parent_id INTEGER,
