@@ -9,6 +9,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { EntryFilter } from '@/db/entries';
+import type { InterruptedCapture } from '@/services/attachments';
+
 export type TabRoutes = {
   Applications: undefined;
   Sync: undefined;
@@ -19,8 +22,15 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Without an application, it lists across all of them. */
-  EntryList: { applicationId?: string; filter?: string };
-  EntryForm: { applicationId: string; entryId?: string; assetId?: string; round?: string };
+  EntryList: { applicationId?: string; filter?: EntryFilter };
+  EntryForm: {
+    applicationId: string;
+    entryId?: string;
+    assetId?: string;
+    round?: string;
+    /** Set where the system closed the app while this form's camera was open. */
+    interrupted?: Pick<InterruptedCapture, 'fieldKey' | 'capture'>;
+  };
   FindAsset: { scan?: boolean } | undefined;
   Asset: { assetId: string };
   Round: { applicationId: string; round: string };

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { EntryStatus } from '@/models/entry';
+
 import { Tag, type TagProps } from './Tag';
 
 export const STATUS_TAGS = {
@@ -8,8 +10,8 @@ export const STATUS_TAGS = {
   synced: { label: 'Synced', icon: 'check', tone: 'success' },
   conflict: { label: 'Conflict', icon: 'git-merge', tone: 'conflict' },
   error: { label: 'Error', icon: 'alert-circle', tone: 'danger' },
-} satisfies Record<string, TagProps>;
+} satisfies Record<EntryStatus, TagProps>;
 
-export function StatusTag({ status }: { status: keyof typeof STATUS_TAGS }): ReactNode {
+export function StatusTag({ status }: { status: EntryStatus }): ReactNode {
   return <Tag {...STATUS_TAGS[status]} />;
 }
