@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { showProblem } from '@/components/ui/toasts';
+import { useAction } from '@/components/ui/useAction';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { EntryInApplication } from '@/db/entryApplications';
+import { mayEditEntry } from '@/models/entry';
+import { SPACE } from '@/styles/layout';
+
+export function RetryButton({ entryId, fills }: { entryId: string; fills?: boolean }): ReactNode {
+  const workspace = useWorkspace();
+  const retry = useAction(() => workspace.retry(entryId), showProblem);
+  return (
+    <Button
+      label="Retry"
+      variant="soft"
+      compact
+      onPress={retry.run}
+      style={fills && styles.button}
+    />
+  );
+}
+
+interface Props extends EntryInApplication {
+  onOpen(): void;
+}
+
+export function RefusalActions({ entry, application, permission, onOpen }: Props): ReactNode {
+  const workspace = useWorkspace();
+  const [confirming, setConfirming] = useState(false);
+  const { record } = entry;
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label={mayEditEntry(record, application, permission) ? 'Correct' : 'View'}
+        variant="outline"
+        compact
+        onPress={onOpen}
+        style={styles.button}
+      />
+      <RetryButton entryId={entry.id} fills />
+      <Button
+        label="Give up"
+        variant="dangerOutline"
+        compact
+        onPress={() => setConfirming(true)}
+        style={styles.button}
+      />
+      {confirming && (
+        <ConfirmSheet
+          title="Give up this change?"
+          message={
+            record.server
+              ? `What you changed in “${entry.title}” is removed from this phone, and the server’s version stays.`
+              : `“${entry.title}” is only on this phone, and will be removed for good.`
+          }
+          confirmLabel="Give up change"
+          destructive
+          onConfirm={() => workspace.giveUp(entry.id)}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.md },
+});
