@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '@/styles/layout';
 import { BAR_TEXT_SCALE } from '@/styles/typography';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
-export interface BannerProps {
+interface Props {
   icon: IconName;
   title: string;
   detail: string;
+  /** Its buttons. */
+  children?: ReactNode;
 }
 
-/** A lasting warning, for a ground in the `banner` colour. */
-export function Banner({ icon, title, detail }: BannerProps): ReactNode {
+export function Banner({ icon, title, detail, children }: Props): ReactNode {
   useAnnouncement(title);
   return (
     <View role="alert" style={styles.banner}>
@@ -28,6 +29,7 @@ export function Banner({ icon, title, detail }: BannerProps): ReactNode {
           {detail}
         </Text>
       </View>
+      {children}
     </View>
   );
 }
