@@ -36,8 +36,8 @@ export type StackRoutes = {
   Round: { applicationId: string; round: string };
   History: { entryId: string };
   Conflict: { entryId: string };
-  /** With an email, it signs in to that existing profile. */
-  AddProfile: { email?: string } | undefined;
+  /** With an id, it signs in to that existing profile. */
+  AddProfile: { profileId?: string } | undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -7,6 +7,7 @@ import {
   type ProfilesState,
   type ProfileSync,
 } from '@/models/appState';
+import type { Profile } from '@/models/profile';
 import type { Gaugebook } from '@/services/gaugebook';
 
 export const GaugebookContext = createContext<Gaugebook | null>(null);
@@ -27,4 +28,8 @@ export function useProfiles<Part>(select: (state: ProfilesState) => Part): Part 
 
 export function useSyncOf<Part>(profileId: string, select: (sync: ProfileSync) => Part): Part {
   return useStore(useGaugebook().stores.sync, (state) => select(syncOf(state, profileId)));
+}
+
+export function useActiveProfile(): Profile | undefined {
+  return useProfiles(({ profiles, activeId }) => profiles.find(({ id }) => id === activeId));
 }

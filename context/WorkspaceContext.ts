@@ -1,10 +1,9 @@
 import { createContext, use } from 'react';
 
 import type { ProfileSync } from '@/models/appState';
-import type { Profile } from '@/models/profile';
 import type { Workspace } from '@/services/workspace';
 
-import { useProfiles, useSyncOf } from './GaugebookContext';
+import { useSyncOf } from './GaugebookContext';
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
 
@@ -16,8 +15,4 @@ export function useWorkspace(): Workspace {
 
 export function useSync<Part>(select: (sync: ProfileSync) => Part): Part {
   return useSyncOf(useWorkspace().profileId, select);
-}
-
-export function useActiveProfile(): Profile | undefined {
-  return useProfiles(({ profiles, activeId }) => profiles.find(({ id }) => id === activeId));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStackNavigation } from '@/components/routes';
@@ -20,7 +20,7 @@ interface Props {
   showApplication?: boolean;
 }
 
-export function EntryRow({ entry, now, showApplication }: Props): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry, now, showApplication }: Props): ReactNode {
   const navigation = useStackNavigation();
   const { id: entryId, applicationId, status, outOfRange, workflowLabel } = entry;
   const origin = [showApplication && entry.applicationName, entry.area, entry.authorName ?? 'You'];
@@ -63,7 +63,7 @@ export function EntryRow({ entry, now, showApplication }: Props): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,18 @@ export function HeaderBand({ overlapped, children }: BandProps): ReactNode {
   );
 }
 
+export function HeaderText(props: ComponentProps<typeof Text>): ReactNode {
+  return (
+    <Text
+      color="onBrand"
+      numberOfLines={2}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      style={styles.text}
+      {...props}
+    />
+  );
+}
+
 interface Props extends BandProps {
   title: string;
   subtitle?: string;
@@ -52,25 +64,10 @@ export function Header({
         {onBack && <IconButton variant="header" icon="arrow-left" label="Back" onPress={onBack} />}
         {onClose && <IconButton variant="header" icon="x" label="Close" onPress={onClose} />}
         <View style={styles.words}>
-          <Text
-            role="heading"
-            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
-            color="onBrand"
-            numberOfLines={2}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
+          <HeaderText role="heading" variant={title.length > LONG_TITLE ? 'heading' : 'title'}>
             {title}
-          </Text>
-          {!!subtitle && (
-            <Text
-              variant="small"
-              color="onBrand"
-              numberOfLines={2}
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
+          </HeaderText>
+          {!!subtitle && <HeaderText variant="small">{subtitle}</HeaderText>}
         </View>
         {actions}
       </View>
@@ -88,5 +85,6 @@ const styles = StyleSheet.create({
   overlapped: { paddingBottom: SPACE.lg + SIZE.headerOverlap, marginBottom: -SIZE.headerOverlap },
   column: { ...COLUMN, gap: SPACE.md },
   row: { minHeight: SIZE.control, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  text: { flexShrink: 1 },
   words: { flex: 1 },
 });

@@ -22,7 +22,7 @@ interface Props {
 
 export function Screen({ children, footer }: Props): ReactNode {
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { left, right } = useSafeAreaInsets();
   // A banner pushes the screen down from the top of the window.
   const { y } = useSafeAreaFrame();
   return (
@@ -32,12 +32,18 @@ export function Screen({ children, footer }: Props): ReactNode {
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <View style={styles.body}>{children}</View>
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.md) }]}>
-          <View style={styles.footerColumn}>{footer}</View>
-        </View>
-      )}
+      {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
+  );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.md) }]}>
+      <View style={styles.footerColumn}>{children}</View>
+    </View>
   );
 }
 

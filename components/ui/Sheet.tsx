@@ -25,12 +25,12 @@ export interface SheetProps {
 export function Sheet(props: SheetProps): ReactNode {
   return (
     <Overlay label={props.title} onClose={props.onClose}>
-      <Panel {...props} />
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
 
-function Panel({ title, onClose, firm, children }: SheetProps): ReactNode {
+export function SheetPanel({ title, onClose, firm, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(SLIDE_DISTANCE);

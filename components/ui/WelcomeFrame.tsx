@@ -17,6 +17,8 @@ const SHORT_WINDOW = 700;
 
 interface Props {
   subtitle: string;
+  /** Shrinks the mark, to leave room for more below. */
+  compact?: boolean;
   onBack?(): void;
   /** Goes in the card. */
   children: ReactNode;
@@ -24,14 +26,16 @@ interface Props {
 }
 
 /** The mark, the name and one card: the frame of every screen that comes before a profile. */
-export function WelcomeFrame({ subtitle, onBack, children, below }: Props): ReactNode {
+export function WelcomeFrame({ subtitle, compact, onBack, children, below }: Props): ReactNode {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const short = useWindowDimensions().height < SHORT_WINDOW;
+  const short = useWindowDimensions().height < SHORT_WINDOW || compact;
+  // Not so when a banner is above it.
+  const underStatusBar = top > 0;
   return (
     <Screen>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {underStatusBar && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       <View style={[styles.statusBar, { height: top }]} />
       <ScrollView
         keyboardShouldPersistTaps="handled"

@@ -1,0 +1,119 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RoundCard } from '@/components/Round/RoundCard';
+import type { StackProps } from '@/components/routes';
+import { Card } from '@/components/ui/Card';
+import { ConnectionBadge } from '@/components/ui/ConnectionBadge';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { countOf } from '@/components/ui/format';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { usePullToSync } from '@/components/ui/useSyncNow';
+import { useNow } from '@/context/useNow';
+import { usePagedQuery } from '@/context/usePagedQuery';
+import { useQuery } from '@/context/useQuery';
+import { applicationById } from '@/db/applications';
+import { countEntries, listEntries } from '@/db/entries';
+import { SIZE, SPACE } from '@/styles/layout';
+
+import { EntryRow } from './EntryRow';
+import { FilterChips } from './FilterChips';
+import { filterChoicesOf, OVERVIEW_LISTS } from './filters';
+import { NewEntryButton } from './NewEntryButton';
+import { NoEntries } from './NoEntries';
+import { OlderEntries } from './OlderEntries';
+
+export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>): ReactNode {
+  const { applicationId } = route.params;
+  const now = useNow();
+  const pullToSync = usePullToSync();
+  const [filter, setFilter] = useState(route.params.filter);
+  const [typed, setTyped] = useState('');
+
+  const selection = { applicationId, filter, search: typed.trim() };
+  const permitted = useQuery(
+    async (sql) => (applicationId ? applicationById(sql, applicationId) : null),
+    [applicationId],
+  );
+  const entries = usePagedQuery((sql, limit) => listEntries(sql, selection, limit), [selection]);
+  const count = useQuery((sql) => countEntries(sql, selection), [selection], {
+    keepPrevious: true,
+  }).data;
+
+  const grant = permitted.data?.permission;
+  const application = grant?.canView ? permitted.data?.application : undefined;
+  const title = applicationId
+    ? permitted.data?.application.name
+    : filter && OVERVIEW_LISTS[filter]?.title;
+
+  function showAll(): void {
+    setTyped('');
+    if (applicationId) setFilter(undefined);
+  }
+
+  function placeholder(): ReactNode {
+    if (entries.problem) {
+      const retry = (): void => [permitted, entries].forEach((query) => query.retry());
+      return <ErrorState problem={entries.problem} onRetry={retry} />;
+    }
+    return entries.data ? (
+      <NoEntries selection={selection} grant={grant} onShowAll={showAll} />
+    ) : (
+      <Skeleton />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={title ?? 'Entries'}
+        subtitle={count === undefined ? ' ' : countOf(count, 'entry', 'entries')}
+        onBack={navigation.goBack}
+        actions={<ConnectionBadge />}
+        overlapped
+      />
+      <ScreenList
+        data={entries.data}
+        renderItem={({ item }) => (
+          <EntryRow entry={item} now={now} showApplication={!applicationId} />
+        )}
+        onEndReached={entries.loadMore}
+        refreshControl={pullToSync}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <Card style={styles.finder}>
+              <SearchField label="Search title or asset" value={typed} onChangeText={setTyped} />
+              {application && (
+                <FilterChips
+                  choices={filterChoicesOf(application)}
+                  chosen={filter}
+                  onChoose={setFilter}
+                />
+              )}
+            </Card>
+            {!filter &&
+              !selection.search &&
+              application?.rounds.map((round) => (
+                <RoundCard key={round.name} applicationId={application.id} round={round} />
+              ))}
+          </View>
+        }
+        ListEmptyComponent={<View>{placeholder()}</View>}
+        ListFooterComponent={
+          application && <OlderEntries application={application} offered={!entries.mayHaveMore} />
+        }
+        ListFooterComponentStyle={styles.clearOfButton}
+      />
+      {application && grant?.canCreate && <NewEntryButton application={application} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: SPACE.sm },
+  finder: { gap: SPACE.sm, padding: SPACE.md },
+  clearOfButton: { paddingBottom: SIZE.control },
+});
