@@ -2,6 +2,7 @@ import type { Round } from '@/models/application';
 import type { Asset } from '@/models/asset';
 import { isCreated, savedValuesOf } from '@/models/entry';
 import { SKIP_REASON_FIELD } from '@/models/form';
+import { Problem } from '@/models/problem';
 import { currentPeriod, type Period } from '@/models/rounds';
 import { assetsByCodes } from './assets';
 import { IN_LIST } from './bulk';
@@ -82,4 +83,11 @@ export async function roundProgress(
 export function nextStop({ stops }: RoundProgress, afterAssetId?: string): Stop | null {
   const from = stops.findIndex((stop) => stop.asset.id === afterAssetId) + 1;
   return [...stops.slice(from), ...stops.slice(0, from)].find((stop) => !stop.entry) ?? null;
+}
+
+/** Throws a `Problem` for an asset that is not on the round. */
+export function stopAt({ stops }: RoundProgress, { id, code }: Asset): Stop {
+  const stop = stops.find(({ asset }) => asset.id === id);
+  if (!stop) throw new Problem(`${code} is not on this round`, 'Scan or choose another asset.');
+  return stop;
 }

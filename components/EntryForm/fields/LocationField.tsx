@@ -1,0 +1,86 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { formatDateTime } from '@/components/ui/format';
+import { Notice, ProblemNotice } from '@/components/ui/Notice';
+import { showProblem } from '@/components/ui/toasts';
+import { useAction } from '@/components/ui/useAction';
+import { useGaugebook } from '@/context/GaugebookContext';
+import type { LocationFailure } from '@/device/types';
+import { MESSAGES } from '@/models/messages';
+import { locationValueSchema } from '@/models/values';
+
+import { PickerBox } from './PickerBox';
+import type { FieldProps } from './types';
+
+const FAILURES: Record<LocationFailure, { title: string; detail: string }> = {
+  denied: {
+    title: MESSAGES.locationDenied,
+    detail: 'Allow location for Gaugebook in the settings, then tap again.',
+  },
+  switchedOff: {
+    title: 'Location is switched off',
+    detail: 'Switch it on in the settings, then tap again.',
+  },
+  timeout: {
+    title: 'No position within 10 seconds',
+    detail: 'GPS may find one outdoors or near a window.',
+  },
+};
+
+export function LocationField({ field, value, error, readOnly, onChange }: FieldProps): ReactNode {
+  const { device } = useGaugebook();
+  const [failure, setFailure] = useState<LocationFailure | null>(null);
+  const stamp = locationValueSchema.safeParse(value).data;
+
+  // A position that arrives after Save must not start a draft behind the user's back.
+  const shown = useRef(false);
+  useEffect(() => {
+    shown.current = true;
+    return () => {
+      shown.current = false;
+    };
+  }, []);
+
+  const locate = useAction(async (precise: boolean) => {
+    setFailure(null);
+    onChange(value);
+    const result = await device.locate({ precise });
+    if (typeof result === 'string') setFailure(result);
+    else if (shown.current) onChange(result);
+  });
+  const settings = useAction(async () => device.openSettings?.(), showProblem);
+
+  return (
+    <>
+      <PickerBox
+        field={field}
+        error={error}
+        readOnly={readOnly}
+        icon="map-pin"
+        busy={locate.busy}
+        text={stamp && `${stamp.lat.toFixed(5)}, ${stamp.lon.toFixed(5)}`}
+        detail={stamp && `±${Math.round(stamp.accuracyM)} m · ${formatDateTime(stamp.capturedAt)}`}
+        placeholder={locate.busy ? 'Finding your position…' : 'Tap to add location'}
+        onPress={() => locate.run(false)}
+        onClear={() => onChange(undefined)}
+      />
+      <ProblemNotice problem={locate.problem} />
+      {failure && (
+        <Notice tone="warning" {...FAILURES[failure]}>
+          {failure === 'timeout' && (
+            <Button
+              compact
+              icon="crosshair"
+              label="Try with GPS"
+              onPress={() => locate.run(true)}
+            />
+          )}
+          {failure === 'denied' && device.openSettings && (
+            <Button compact icon="settings" label="Open settings" onPress={settings.run} />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}
