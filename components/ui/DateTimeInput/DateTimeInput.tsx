@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { themedStyles } from '@/context/ThemeContext';
 import { SPACE } from '@/styles/layout';
@@ -30,6 +30,7 @@ export function DateTimeInput({
 }: Props): ReactNode {
   const input = useInputStyles();
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   const [incomplete, setIncomplete] = useState(false);
   // Half-typed text is not part of the value, so only a new picker is rid of it.
   const [timesCleared, setTimesCleared] = useState(0);
@@ -40,15 +41,31 @@ export function DateTimeInput({
     if (!picked || !readsTheSame(value, picked)) onChange(picked?.toISOString());
   }
 
+  function setToNow(): void {
+    setIncomplete(false);
+    onChange(new Date().toISOString());
+  }
+
   function clear(): void {
     setTimesCleared(timesCleared + 1);
+    setFocused(false);
     pick(undefined);
   }
 
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <View style={[input.box, styles.box, disabled && input.locked, invalid && styles.invalid]}>
+        <View
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            input.box,
+            styles.box,
+            disabled && input.locked,
+            invalid && styles.invalid,
+            focused && styles.focused,
+          ]}
+        >
           <Picker
             key={timesCleared}
             label={label}
@@ -61,14 +78,7 @@ export function DateTimeInput({
             <IconButton icon="x" label="Clear" onPress={clear} />
           )}
         </View>
-        {!disabled && (
-          <Button
-            label="Now"
-            variant="soft"
-            onPress={() => onChange(new Date().toISOString())}
-            style={styles.now}
-          />
-        )}
+        {!disabled && <Button label="Now" variant="soft" onPress={setToNow} style={styles.now} />}
       </View>
       {incomplete && !date && (
         <Notice
@@ -82,9 +92,10 @@ export function DateTimeInput({
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: SPACE.sm },
-  // On a narrow phone, Now drops to a line of its own and fills it.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  box: { flexGrow: 100, flexShrink: 1, flexBasis: 276 },
+  // A browser's input cannot wrap, so on a narrow screen Now drops to a line of its own.
+  box: { flexGrow: 100, flexShrink: 1, flexBasis: Platform.select({ web: 276, default: 180 }) },
   now: { flexGrow: 1 },
   invalid: { borderColor: colors.danger },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
 }));

@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactNode } from 'react';
 
 import { useTheme } from '@/context/ThemeContext';
-import { RADIUS, SPACE } from '@/styles/layout';
+import { SPACE } from '@/styles/layout';
 import { TYPE } from '@/styles/typography';
 
 import type { PickerProps } from './types';
@@ -13,7 +13,8 @@ const STYLE: CSSProperties = {
   alignSelf: 'stretch',
   padding: `0 ${SPACE.sm}px 0 ${SPACE.lg}px`,
   border: 'none',
-  borderRadius: RADIUS.control,
+  // The box around it shows the focus.
+  outline: 'none',
   background: 'none',
   fontFamily: TYPE.body.fontFamily,
   fontSize: TYPE.body.fontSize,
@@ -31,7 +32,7 @@ export function Picker({ label, date, disabled, onPick, onIncomplete }: PickerPr
       value={date ? toWallTime(date) : ''}
       onChange={({ target }) => onPick(target.value ? new Date(target.value) : undefined)}
       onBlur={({ target }) => onIncomplete(target.validity.badInput)}
-      style={{ ...STYLE, color: colors.text, outlineColor: colors.accent, colorScheme: scheme }}
+      style={{ ...STYLE, color: date ? colors.text : colors.secondary, colorScheme: scheme }}
     />
   );
 }
