@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showProblem } from '@/components/ui/toasts';
 import { useAction } from '@/components/ui/useAction';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { EntryInApplication } from '@/db/entryApplications';
 import { mayEditEntry } from '@/models/entry';
 import { SPACE } from '@/styles/layout';
+
+import { GiveUpSheet } from './GiveUpSheet';
 
 export function RetryButton({ entryId, fills }: { entryId: string; fills?: boolean }): ReactNode {
   const workspace = useWorkspace();
@@ -50,15 +51,8 @@ export function RefusalActions({ entry, application, permission, onOpen }: Props
         style={styles.button}
       />
       {confirming && (
-        <ConfirmSheet
-          title="Give up this change?"
-          message={
-            record.server
-              ? `What you changed in “${entry.title}” is removed from this phone, and the server’s version stays.`
-              : `“${entry.title}” is only on this phone, and will be removed for good.`
-          }
-          confirmLabel="Give up change"
-          destructive
+        <GiveUpSheet
+          record={record}
           onConfirm={() => workspace.giveUp(entry.id)}
           onClose={() => setConfirming(false)}
         />
