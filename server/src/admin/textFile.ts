@@ -14,12 +14,12 @@ export function checkInputFile(file: string, maxMegabytes: number): void {
   }
 }
 
-/** A small UTF-8 file, without its byte-order mark. */
+/** A small UTF-8 file, without its byte-order mark and with plain line ends. */
 export function readTextFile(file: string): string {
   checkInputFile(file, TEXT_MEGABYTES);
   const bytes = readFileSync(file);
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new Problem(`${file} is not UTF-8 text`, 'Save it again with the UTF-8 encoding.');
   }

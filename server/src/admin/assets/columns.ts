@@ -33,7 +33,7 @@ export function textIn(cell: Cell | undefined): string {
   return String(cell ?? '')
     .normalize()
     .replace(/[\u200b\u2060\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
 

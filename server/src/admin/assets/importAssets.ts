@@ -1,7 +1,8 @@
 import { Problem } from '@/models/problem';
+import { countAssets } from '@/server/src/assets/assetsSql';
 import type { Site } from '@/server/src/site/site';
 import { raiseAssetDbVersion, siteState } from '@/server/src/site/siteSql';
-import { countAssets, type StoredAsset, withStagedAssets } from '../sql/assetsSql';
+import { type StoredAsset, withStagedAssets } from '../sql/assetsSql';
 import { count, quote } from '../wording';
 import { codeKey, type NumberedRow, planImport } from './planImport';
 import type { RegisterRow } from './registerRow';
@@ -36,6 +37,7 @@ const LONGEST = [
 function faultOf(asset: RegisterRow, earlier: NumberedRow | undefined): RegisterRow['fault'] {
   if (asset.fault) return asset.fault;
   if (asset.code.trim() === '') return { cause: 'The code is blank' };
+  if (!/[\p{L}\p{N}]/u.test(asset.code)) return { cause: 'The code has no letter or digit' };
   const tooLong = LONGEST.find(([name, limit]) => (asset[name] ?? '').length > limit);
   if (tooLong) return { cause: `The ${tooLong[0]} is longer than ${tooLong[1]} characters` };
   if (!earlier) return undefined;
@@ -97,7 +99,7 @@ export async function importAssets(
 
   const { added, updated, version, held } = site.read(() => ({
     version: siteState(site).assetDbVersion,
-    held: countAssets(site),
+    held: countAssets(site, []),
     ...planImport(site, valid, notes),
   }));
   const changed = [...updated, ...added];

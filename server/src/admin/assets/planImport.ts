@@ -73,6 +73,7 @@ export function planImport(site: Site, rows: NumberedRow[], notes: RowNotes): Im
   const changes = rows.map((source): Change => {
     const before = findAsset(site, source.code);
     const code = before?.code ?? source.code;
+    if (source.name === '') notes.add('The name is blank and the code stands in', source.row);
     const after = {
       id: before?.id ?? nextId++,
       code,

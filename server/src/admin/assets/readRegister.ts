@@ -37,13 +37,14 @@ const DELIMITERS = [',', ';', '\t', '|'];
 async function csvTable(file: string, options: ReadOptions): Promise<Table> {
   checkInputFile(file, CSV_MEGABYTES);
   if (options.sheet) throw new Problem(`${file} is not a workbook`, 'Leave --sheet out.');
-  const rowsBy = (delimiter: string): Rows => csvRows(file, options.encoding ?? 'UTF-8', delimiter);
+  const { encoding = 'UTF-8' } = options;
   const tables = await Promise.all(
-    DELIMITERS.map(async (delimiter) => ({
-      header: await findHeader(rowsBy(delimiter), options),
-      rows: rowsBy(delimiter),
-      padsNumbers: false,
-    })),
+    DELIMITERS.map(async (delimiter) => {
+      // Under a wrong delimiter, a sound file's quotes may not pair up.
+      const trial = csvRows(file, encoding, { delimiter, skip_records_with_error: true });
+      const header = await findHeader(trial, options);
+      return { header, rows: csvRows(file, encoding, { delimiter }), padsNumbers: false };
+    }),
   );
   return tables.reduce((best, table) => (table.header.score > best.header.score ? table : best));
 }

@@ -17,6 +17,20 @@ export interface RegisterRow {
   fault?: { cause: string; detail?: string };
 }
 
+const TOTAL_ROW = /^(grand |sub-?)?totals?(:.*| \d.*)?$/i;
+
+const isBlank = (cell: Cell): boolean => textIn(cell) === '';
+
+/** Why the cells cannot be trusted to stand under their headings. */
+function misalignment(cells: Cell[], width: number): string | undefined {
+  if (cells.some((cell) => typeof cell === 'string' && /^".*[\r\n]/.test(cell))) {
+    return 'A quotation mark is not closed, and takes in the next row';
+  }
+  return cells.slice(width).every(isBlank)
+    ? undefined
+    : 'There are more cells than headings (text with a comma needs quotes)';
+}
+
 /** How a spreadsheet has spoilt a code, if it has. */
 function damageTo(cell: Cell | undefined, padsNumbers: boolean): string | undefined {
   if (cell instanceof Date) return 'has become a date (format the column as text and retype it)';
@@ -35,8 +49,6 @@ export function rowReader(
   columns: Columns,
   padsNumbers: boolean,
 ): (cells: Cell[], row: number) => RegisterRow | null {
-  const isBlank = (cell: Cell): boolean => textIn(cell) === '';
-
   return (cells, row) => {
     // A report that runs over pages repeats its header.
     const isHeader = headings.every((heading, index) => heading === textIn(cells[index]));
@@ -56,6 +68,8 @@ export function rowReader(
       active: answer ? readYesOrNo(answer) : undefined,
     };
 
+    if (TOTAL_ROW.test(asset.code)) return null;
+
     if (answer && asset.active === undefined) {
       const cause = 'Active is neither yes nor no (--active none ignores the column)';
       asset.fault = { cause, detail: quote(answer) };
@@ -64,11 +78,8 @@ export function rowReader(
       const damage = damageTo(cells[columns[attribute] ?? -1], padsNumbers);
       if (damage) asset.fault = { cause: `The ${attribute} ${damage}` };
     }
-    if (!cells.slice(headings.length).every(isBlank)) {
-      asset.fault = {
-        cause: 'There are more cells than headings (text with a comma needs quotes)',
-      };
-    }
+    const cause = misalignment(cells, headings.length);
+    if (cause) asset.fault = { cause };
     return asset;
   };
 }

@@ -1,6 +1,6 @@
 import { createReadStream, readFileSync } from 'node:fs';
 import { pipeline } from 'node:stream';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, type Options, parse } from 'csv-parse';
 import { strFromU8, unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Problem } from '@/models/problem';
@@ -41,15 +41,15 @@ async function* textOf(file: string, encoding: string): AsyncGenerator<string> {
 export async function* csvRows(
   file: string,
   encoding: string,
-  delimiter: string,
+  dialect: Pick<Options, 'delimiter' | 'skip_records_with_error'>,
 ): AsyncGenerator<Cell[]> {
   const parser = parse({
-    delimiter,
+    ...dialect,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     // An inch mark, as in 6" valve, is not a quote.
     relax_quotes: true,
-    ltrim: true,
+    trim: true,
     max_record_size: LONGEST_ROW,
   });
   try {
@@ -59,7 +59,7 @@ export async function* csvRows(
     if (!(error instanceof CsvError)) throw error;
     throw new Problem(
       `${file}: row ${parser.info.records + 1} cannot be read`,
-      `A quotation mark in it is not closed, or it is longer than ${LONGEST_ROW} characters.`,
+      `A quotation mark in it is out of place or not closed, or the row is longer than ${LONGEST_ROW} characters.`,
     );
   }
 }

@@ -72,7 +72,7 @@ export function addLicenceCommands(program: Command, context: Context): void {
   const licence = program
     .command('licence')
     .description('issue, install and check licences')
-    .addHelpText('after', examples('licence install riverside.licence'));
+    .addHelpText('after', examples('licence install example.licence'));
 
   licence
     .command('keygen')
@@ -91,7 +91,7 @@ export function addLicenceCommands(program: Command, context: Context): void {
     .addHelpText(
       'after',
       examples(
-        'licence issue --key issuer/issuer.key --organisation "Riverside Works" --expires 2030-12-31 --out riverside.licence',
+        'licence issue --key issuer/issuer.key --organisation "Example Works" --expires 2030-12-31 --out example.licence',
       ),
     )
     .action((options: IssueOptions) => issue(context, options));
@@ -100,7 +100,7 @@ export function addLicenceCommands(program: Command, context: Context): void {
     .command('install')
     .description('install a licence in place of the present one; needs GAUGEBOOK_LICENCE_KEY')
     .argument('<file>', 'the licence file', context.path)
-    .addHelpText('after', examples('licence install riverside.licence'))
+    .addHelpText('after', examples('licence install example.licence'))
     .action((file: string) => install(context, file));
 
   licence

@@ -2,6 +2,7 @@ import { type Command, Option } from 'commander';
 import { Problem } from '@/models/problem';
 import { addUser, signOutUser, updateUser } from '@/server/src/accounts/users';
 import { listUsers, passwordHashOf, type User } from '@/server/src/accounts/usersSql';
+import { countAssets } from '@/server/src/assets/assetsSql';
 import type { Context } from '../context';
 import { listAreas } from '../sql/assetsSql';
 import { count, quote, suggest } from '../wording';
@@ -24,8 +25,8 @@ function report(context: Context, verb: string, user: User): void {
   context.say(
     `${verb} ${user.email} (${user.displayName}, ${status}). Groups: ${groupsOf(user)}. Areas: ${areasOf(user)}.`,
   );
-  const known = user.areas.length > 0 ? listAreas(context.site()) : [];
-  for (const area of user.areas.filter((name) => !known.includes(name))) {
+  for (const area of user.areas.filter((name) => countAssets(context.site(), [name]) === 0)) {
+    const known = listAreas(context.site());
     context.warn(`No asset is in the area ${quote(area)}. ${suggest(area, known)}`);
   }
 }

@@ -1,5 +1,6 @@
 import type { Round } from '@/models/application';
 import { currentPeriod } from '@/models/rounds';
+import { codeKey } from '../assets/planImport';
 import { quote } from '../wording';
 import type { Definition } from './definitionSchema';
 import { type Fault, repeats, unlessAmong, within } from './fault';
@@ -25,7 +26,7 @@ function* roundFaults({ rounds, fieldDefs }: Definition): Generator<Fault> {
   const names = rounds.map(({ name }) => name);
   yield* repeats(names, (index) => [index, 'name']);
   for (const [index, round] of rounds.entries()) {
-    yield* repeats(round.assets, (stop) => [index, 'assets', stop]);
+    yield* repeats(round.assets.map(codeKey), (stop) => [index, 'assets', stop]);
     if (!hasUsableTimeZone(round)) {
       const message = `${quote(round.timeZone)} is not a time zone. Use a name such as Europe/London`;
       yield { path: [index, 'timeZone'], message };

@@ -29,10 +29,11 @@ function closed<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape, z
   });
 }
 
-const text = z.string().trim().normalize().min(1);
+const trimmed = z.string().trim().normalize();
+const text = trimmed.min(1);
+const keyword = trimmed.toLowerCase();
 
-const key = z
-  .string()
+const key = trimmed
   .max(64)
   .regex(/^\p{L}[\p{L}\p{M}\p{N}_-]*$/u, 'Start with a letter, then use letters, digits, - and _')
   .refine((name) => !(name in Object.prototype), 'This name is reserved. Choose another');
@@ -41,10 +42,13 @@ const field = closed({
   ...fieldDefSchema.shape,
   key,
   label: text,
-  type: z.enum(FIELD_TYPES),
+  type: keyword.pipe(z.enum(FIELD_TYPES)),
+  section: trimmed.optional(),
+  hint: trimmed.optional(),
+  unit: trimmed.optional(),
   maxLength: z.int().positive().max(LONGEST_TEXT).optional(),
   options: z.array(text).optional(),
-  display: z.enum(['dropdown', 'buttons']).optional(),
+  display: keyword.pipe(z.enum(['dropdown', 'buttons'])).optional(),
   showWhen: closed({ ...showWhenSchema.shape, in: showWhenSchema.shape.in.min(1) }).optional(),
 });
 
@@ -75,7 +79,7 @@ export const definitionSchema = closed({
   ...shape,
   id: key,
   name: text,
-  icon: shape.icon
+  icon: keyword
     .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'Use the name of a Feather icon, such as book-open')
     .default('clipboard'),
   mobileEnabled: shape.mobileEnabled.default(true),

@@ -63,8 +63,12 @@ export function openDefinitionSource(file: string): DefinitionSource {
   return {
     document,
     refuse(faults) {
-      const lines = [...faults].map(({ path, message }) =>
-        [place(offsetOf(document, path)), nameOf(document, path), message.replace(/[^.?]$/, '$&.')]
+      const lines = [...faults].map(({ path, message, keys = [] }) =>
+        [
+          place(offsetOf(document, [...path, ...keys])),
+          nameOf(document, path),
+          message.replace(/[^.?]$/, '$&.'),
+        ]
           .filter(Boolean)
           .join(': '),
       );

@@ -6,6 +6,8 @@ export type Path = PropertyKey[];
 export interface Fault {
   path: Path;
   message: string;
+  /** Properties under `path` that should not be there. */
+  keys?: string[];
 }
 
 export function* repeats(names: string[], pathOf: (index: number) => Path): Generator<Fault> {

@@ -2,23 +2,12 @@ import type { FieldDef } from '@/models/application';
 import { describeValue } from '@/models/form';
 import { mediaIn } from '@/models/media';
 import { instantSchema, isEmpty, type MediaItem } from '@/models/values';
+import { extensionOf } from '@/server/src/media/mediaTypes';
 import type { Cell } from './sheet';
-
-// A phone states the type, so only those that are safe to open get their extension.
-const EXTENSIONS = new Map([
-  ['image/jpeg', 'jpg'],
-  ['image/png', 'png'],
-  ['image/webp', 'webp'],
-  ['image/heic', 'heic'],
-  ['video/mp4', 'mp4'],
-  ['video/quicktime', 'mov'],
-  ['video/webm', 'webm'],
-  ['video/3gpp', '3gp'],
-]);
 
 /** The same in every export, and led by the entry's number so that its files sort together. */
 export function mediaFileName(entryNumber: number, { remoteKey, mimeType }: MediaItem): string {
-  return `${entryNumber}_${remoteKey}.${EXTENSIONS.get(mimeType.replace(/;.*/, '')) ?? 'bin'}`;
+  return `${entryNumber}_${remoteKey}.${extensionOf(mimeType) ?? 'bin'}`;
 }
 
 export function valueCell(field: FieldDef, value: unknown, entryNumber: number): Cell {

@@ -31,10 +31,6 @@ export function firstFreeAssetId(site: Site): number {
   return last ? Math.max(last + 1, Math.floor(site.clock.now())) : 1;
 }
 
-export function countAssets(site: Site): number {
-  return site.sql<number>('SELECT count(*) FROM assets').pluck().get() ?? 0;
-}
-
 export function listAreas(site: Site): string[] {
   return site.sql<string>("SELECT DISTINCT area FROM assets WHERE area <> ''").pluck().all();
 }
