@@ -44,7 +44,11 @@ export function createTusServer(site: SiteOnDisk, logger: Logger): Server {
     datastore: new SiteFileStore(site),
     relativeLocation: true,
     allowedOrigins: [],
-    namingFunction: (_request, metadata) => metadata?.id ?? '',
+
+    namingFunction(_request, metadata) {
+      if (!metadata?.id) throw new Refusal(400, 'bad_request', 'Upload-Metadata needs an id');
+      return metadata.id;
+    },
 
     async onUploadCreate(request, { id, size = 0, metadata }) {
       // Bytes sent with a repeated POST would be written over those already held.

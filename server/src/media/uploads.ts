@@ -3,6 +3,7 @@ import { MAX_MEDIA_BYTES } from '@/models/media';
 import { DAY, HOUR, toInstant } from '@/models/time';
 import type { MediaItem } from '@/models/values';
 import type { User } from '@/server/src/accounts/usersSql';
+import { grantsOf } from '@/server/src/applications/grants';
 import { Refusal } from '@/server/src/refusal';
 import type { Site } from '@/server/src/site/site';
 import {
@@ -12,15 +13,12 @@ import {
   type StoredUpload,
   storeUpload,
 } from './mediaSql';
+import { bareType, extensionOf } from './mediaTypes';
 
 const ABANDONED_AFTER = 7 * DAY;
 
 // Lower case only, because some file systems take two spellings for one name.
 const keySchema = z.uuid().lowercase();
-
-// What cameras write. None of these can carry a script, as SVG can.
-const MEDIA_TYPE =
-  /^(image\/(jpeg|png|webp|heic|heif)|video\/(mp4|quicktime|webm|3gpp|x-m4v|x-matroska))(?=;|$)/;
 
 function requireUploader(upload: StoredUpload, user: User): void {
   if (upload.uploadedBy !== user.id) {
@@ -38,11 +36,16 @@ export function beginUpload(site: Site, user: User, file: Omit<MediaItem, 'kind'
   if (sizeBytes > MAX_MEDIA_BYTES) {
     throw new Refusal(413, 'too_large', `A file can be at most ${MAX_MEDIA_BYTES / 2 ** 20} MB`);
   }
-  const mimeType = MEDIA_TYPE.exec(file.mimeType.toLowerCase())?.[0];
-  if (!mimeType) throw new Refusal(415, 'bad_type', 'Only photos and videos can be uploaded');
+  const mimeType = bareType(file.mimeType);
+  if (!extensionOf(mimeType)) {
+    throw new Refusal(415, 'bad_type', 'Only photos and videos can be uploaded');
+  }
 
   const earlier = findUpload(site, remoteKey);
   if (earlier) requireUploader(earlier, user);
+  else if (!grantsOf(site, user).some(({ canCreate, canEdit }) => canCreate || canEdit)) {
+    throw new Refusal(403, 'forbidden', 'You may not create or edit entries in any application');
+  }
   if (earlier?.sizeBytes !== sizeBytes) {
     if (earlier?.touchedAt === null) {
       throw new Refusal(409, 'key_taken', 'An entry already holds another file with this id');
