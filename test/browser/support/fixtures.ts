@@ -19,8 +19,8 @@ export const test = base.extend<Fixtures>({
   singleSignOn: [false, { option: true }],
 
   site: async ({ webBuildDir, singleSignOn }, provide) => {
-    if (!existsSync(join(webBuildDir, 'index.html'))) {
-      throw new Error(`${webBuildDir} holds no web build. Run "npm run build:web" first.`);
+    if (!existsSync(join(webBuildDir, 'sw.js'))) {
+      throw new Error(`${webBuildDir} holds no finished web build. Run "npm run build:web" first.`);
     }
     const site = await startTestSite({ webBuildDir, singleSignOn });
     await provide(site);

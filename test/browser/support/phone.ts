@@ -77,9 +77,15 @@ export class Phone {
     return faults;
   }
 
-  /** Flight mode, once the app's offline copy is installed. It lasts through `reopen`. */
+  /** Waits for the copy of the app that opens with no connection. */
+  async waitUntilInstalled() {
+    const isInstalled = () => this.page.evaluate(() => navigator.serviceWorker.controller !== null);
+    await expect.poll(isInstalled, { intervals: [100], timeout: 20_000 }).toBe(true);
+  }
+
+  /** Flight mode. It lasts through `reopen`. */
   async goOffline() {
-    await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    await this.waitUntilInstalled();
     this.expectFailedRequests(/ERR_INTERNET_DISCONNECTED|fetching the script/);
     await this.context.setOffline((this.offline = true));
   }
