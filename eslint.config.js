@@ -56,6 +56,8 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
     },
   },
+  // The benchmark's peers are installed apart from the rest.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: ['models/**'],
     ignores: TESTS,

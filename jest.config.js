@@ -1,3 +1,8 @@
+const ES_MODULES_ONLY = [
+  ...['uuid', 'jose', 'openid-client', 'oauth4webapi', 'oidc-provider', '@tus', 'srvx'],
+  ...['archiver-node', 'is-stream', 'zip-stream', 'compress-commons', 'crc32-stream'],
+];
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/bench/peers', '<rootDir>/dist'],
@@ -21,10 +26,7 @@ module.exports = {
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       setupFiles: ['<rootDir>/test/support/sqliteRealm.js'],
       transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      // These ship as ES modules only.
-      transformIgnorePatterns: [
-        '/node_modules/(?!(uuid|jose|openid-client|oauth4webapi|@tus|srvx)/)',
-      ],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES_ONLY.join('|')})/)`],
     },
     phone('android'),
     phone('ios'),

@@ -1,7 +1,9 @@
 import { baseOf, type EntryRecord, NO_BASE, type Write } from './entry';
+import { withMineKept } from './entryEdits';
 import type { Operation, OperationResult, ServerEntry } from './protocol';
 import { queuedAt } from './syncItem';
 import { toInstant } from './time';
+import { changedKeys } from './values';
 
 // What syncing does to an entry. Each gives the next record and changes nothing itself.
 
@@ -121,4 +123,17 @@ export function withAnswer(
     result.message ?? `The server refused this entry (${result.status}).`,
     receipt.now,
   );
+}
+
+/**
+ * A user's own transition raises the version and changes no value. If its reply was lost, their
+ * next edit meets it as a conflict with nothing to choose, so it simply goes again on top.
+ */
+export function pastOwnTransition(record: EntryRecord, userId: string, now: number): EntryRecord {
+  const { server, base } = record;
+  if (!server || !base || server.updatedBy.id !== userId || server.opId === base.opId)
+    return record;
+  return changedKeys(base.values, server.values).length === 0
+    ? withMineKept(record, server, now)
+    : record;
 }

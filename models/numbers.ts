@@ -13,7 +13,7 @@ export const LOCAL_DECIMAL_MARK: DecimalMark = new Intl.NumberFormat().format(1.
 
 function toAscii(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[\s\uff00-\uff20]/g, (char) => char.normalize('NFKC'))
     .replace(/[−–]/g, '-')
     .replace(/’/g, "'")
     .replace(/٫/g, '.')

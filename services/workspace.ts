@@ -56,6 +56,7 @@ export async function openProfile(core: Core, initial: Profile): Promise<OpenPro
   const context: ProfileContext = {
     ...core,
     profileId,
+    userId,
     db,
     media: core.device.mediaFolder(profileId),
     async updateProfile(change) {

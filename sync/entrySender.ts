@@ -4,7 +4,13 @@ import type { Sql } from '@/db/database';
 import { readRecords, updateRecords, writeRecords } from '@/db/entryRecords';
 import { readyRecords } from '@/db/queue';
 import type { EntryRecord } from '@/models/entry';
-import { frozen, frozenWriteOf, type Receipt, withAnswer } from '@/models/entrySync';
+import {
+  frozen,
+  frozenWriteOf,
+  pastOwnTransition,
+  type Receipt,
+  withAnswer,
+} from '@/models/entrySync';
 import { ERROR_CODES, LIMITS, type Operation, type OperationResult } from '@/models/protocol';
 import { createAdaptiveSize, KB } from './adaptiveSize';
 import { setbackFor } from './attempts';
@@ -20,7 +26,7 @@ async function storeAnswers(
   sql: Sql,
   ids: string[],
   results: OperationResult[],
-  receipt: Receipt,
+  receipt: Receipt & { userId: string },
 ): Promise<void> {
   const byOpId = new Map(results.map((result) => [result.opId, result]));
   const answered: EntryRecord[] = [];
@@ -28,7 +34,11 @@ async function storeAnswers(
     const result = byOpId.get(frozenWriteOf(record)?.operation.opId ?? '');
     if (!result || ('entry' in result && result.entry.id !== record.id))
       throw ApiError.unreadable();
-    const next = withAnswer(record, result, receipt);
+    const next = pastOwnTransition(
+      withAnswer(record, result, receipt),
+      receipt.userId,
+      receipt.now,
+    );
     const keys =
       result.status === 422 && result.code === ERROR_CODES.mediaMissing && result.missingKeys;
     const placeBefore = record.queue;
@@ -42,7 +52,7 @@ async function storeAnswers(
 }
 
 export function createEntrySender(context: ProfileContext): SendBatch {
-  const { db, clock } = context;
+  const { db, clock, userId } = context;
   const size = createAdaptiveSize(clock, BATCH_SIZE);
   // Entries that failed together go again a few at a time, so that one cannot sink the rest twice.
   let retriesPerBatch = 1;
@@ -80,7 +90,7 @@ export function createEntrySender(context: ProfileContext): SendBatch {
     const ids = operations.map((operation) => operation.id);
     try {
       const { results } = await size.measure(bytes, () => api.sendEntries({ epoch, operations }));
-      await db.write((sql) => storeAnswers(sql, ids, results, { epoch, now: clock.now() }));
+      await db.write((sql) => storeAnswers(sql, ids, results, { epoch, userId, now: clock.now() }));
       retriesPerBatch *= 4;
     } catch (error) {
       if (hasCode(error, ERROR_CODES.epochChanged)) throw error;

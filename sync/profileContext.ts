@@ -8,6 +8,7 @@ import type { Phone } from './phone';
 /** Binds work to the profile that started it, whichever one is active when it ends. */
 export interface ProfileContext extends Phone {
   profileId: string;
+  userId: string;
   db: ProfileDatabase;
   media: MediaFolder;
   monitor: ConnectionMonitor;

@@ -3,10 +3,9 @@ import type { Capture, Device, MediaFolder, TextStore } from '@/device/types';
 import type { MediaKind } from '@/models/values';
 import { memoryDatabases } from './nodeSqlite';
 
-function memoryTextStore(): TextStore & { values: Map<string, string> } {
+function memoryTextStore(): TextStore {
   const values = new Map<string, string>();
   return {
-    values,
     get: async (key) => values.get(key) ?? null,
     set: async (key, value) => void values.set(key, value),
     remove: async (key) => void values.delete(key),
