@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useStackNavigation } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
@@ -12,10 +13,12 @@ import { useAction } from '@/components/ui/useAction';
 import { WorkflowPanel } from '@/components/Workflow/WorkflowPanel';
 import { useNow } from '@/context/useNow';
 import { statusOf } from '@/models/entry';
+import { isSkippedStop } from '@/models/form';
 import { toProblem } from '@/models/problem';
 import { changedKeys } from '@/models/values';
 
 import { isTouched, useFormStore, useOpenForm } from './FormContext';
+import { SkippedStop } from './SkippedStop';
 import { SyncFailure } from './SyncFailure';
 import type { Reopening } from './useFormOpening';
 import { useStoredRecord } from './useStoredRecord';
@@ -42,7 +45,7 @@ export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode 
       <TagRow>
         {status && <StatusTag status={status} />}
         {status !== 'draft' && stored.draft && <StatusTag status="draft" />}
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" style={styles.byline}>
           {shown?.createdBy.displayName ?? 'You'} · {formatMoment(stored.createdAt, now)}
         </Text>
       </TagRow>
@@ -60,6 +63,7 @@ export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode 
           />
         </Notice>
       )}
+      {isSkippedStop(editor.application, editor.values) && <SkippedStop />}
       {shown && (
         <WorkflowPanel
           application={editor.application}
@@ -71,3 +75,5 @@ export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode 
     </>
   );
 }
+
+const styles = StyleSheet.create({ byline: { flexShrink: 1, alignSelf: 'center' } });

@@ -2,7 +2,6 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
 import type { FieldDef } from '@/models/application';
 import { SPACE } from '@/styles/layout';
@@ -47,21 +46,14 @@ export const FieldRow = memo(function FieldRow({
           {field.section}
         </Text>
       )}
-      <FieldFrame
-        label={field.label}
-        required={field.required && !readOnly}
-        hint={field.hint}
+      <FieldInput
+        field={field}
+        value={value}
         error={error}
-      >
-        <FieldInput
-          field={field}
-          value={value}
-          error={error}
-          readOnly={readOnly}
-          inputRef={inputRef}
-          onChange={(next) => editor.form.set(field.key, next)}
-        />
-      </FieldFrame>
+        readOnly={readOnly}
+        inputRef={inputRef}
+        onChange={(next) => editor.form.set(field.key, next)}
+      />
     </View>
   );
 });

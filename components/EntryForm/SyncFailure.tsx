@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { useStackNavigation } from '@/components/routes';
+import { GiveUpSheet } from '@/components/SyncStatus/GiveUpSheet';
+import { RetryButton } from '@/components/SyncStatus/RowActions';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { showProblem } from '@/components/ui/toasts';
-import { useAction } from '@/components/ui/useAction';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { isRefused, type EntryRecord } from '@/models/entry';
 
@@ -17,7 +16,6 @@ export function SyncFailure({ record }: { record: EntryRecord }): ReactNode {
   const workspace = useWorkspace();
   const { editor } = useOpenForm();
   const [asking, setAsking] = useState(false);
-  const retry = useAction(() => workspace.retry(record.id), showProblem);
 
   async function giveUp(): Promise<void> {
     // Or typing that is not stored yet would come back as a draft.
@@ -27,35 +25,15 @@ export function SyncFailure({ record }: { record: EntryRecord }): ReactNode {
   }
 
   return (
-    <Notice
-      tone="danger"
-      title={isRefused(record) ? 'The server refused this change' : 'This entry could not be sent'}
-      detail={record.queue?.lastError}
-    >
+    <Notice tone="danger" title="This entry did not sync" detail={record.queue?.lastError}>
       <ButtonRow>
-        <Button compact variant="soft" label="Retry" busy={retry.busy} onPress={retry.run} />
+        <RetryButton entryId={record.id} />
         {isRefused(record) && (
-          <Button
-            compact
-            variant="dangerOutline"
-            label="Give up change"
-            onPress={() => setAsking(true)}
-          />
+          <Button compact variant="dangerOutline" label="Give up" onPress={() => setAsking(true)} />
         )}
       </ButtonRow>
       {asking && (
-        <ConfirmSheet
-          destructive
-          title="Give up this change?"
-          message={
-            record.server
-              ? "The entry goes back to the server's copy."
-              : 'The server never took this entry, so it will be gone for good.'
-          }
-          confirmLabel="Give up"
-          onConfirm={giveUp}
-          onClose={() => setAsking(false)}
-        />
+        <GiveUpSheet record={record} onConfirm={giveUp} onClose={() => setAsking(false)} />
       )}
     </Notice>
   );

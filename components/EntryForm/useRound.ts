@@ -19,6 +19,8 @@ interface RoundWalk {
   moveOn(): Promise<void>;
   /** Keeps what was typed here as a draft. Throws if the asset is not on the round. */
   jumpTo(asset: Asset): Promise<void>;
+  /** Opens a new entry at this stop. */
+  startAfresh(): Promise<void>;
 }
 
 /** Null where the form was not opened as a stop of a round. */
@@ -33,6 +35,7 @@ export function useRound(): RoundWalk | null {
     const round = application.rounds.find(({ name }) => name === params.round);
     if (!round) return null;
     const assetId = assetOf(application, editor.values)?.id;
+    const isHere = ({ asset }: Stop): boolean => asset.id === assetId;
     const readProgress = (): Promise<RoundProgress> =>
       db.read((sql) => roundProgress(sql, application.id, round, clock.now()));
     const open = (stop: Stop): void =>
@@ -41,7 +44,7 @@ export function useRound(): RoundWalk | null {
     return {
       async stopLabel() {
         const { stops } = await readProgress();
-        const stop = stops.find(({ asset }) => asset.id === assetId);
+        const stop = stops.find(isHere);
         return stop && `stop ${stop.position} of ${stops.length}`;
       },
       async moveOn() {
@@ -49,6 +52,11 @@ export function useRound(): RoundWalk | null {
         if (stop) return open(stop);
         showToast({ title: 'Round complete', detail: round.name });
         navigation.goBack();
+      },
+      async startAfresh() {
+        await editor.flush();
+        const stop = (await readProgress()).stops.find(isHere);
+        if (stop) open({ ...stop, entry: null });
       },
       async jumpTo(asset) {
         await editor.flush();

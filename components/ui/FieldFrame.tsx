@@ -14,18 +14,25 @@ export interface FieldLabels {
   error?: string | null;
 }
 
+interface Props extends FieldLabels {
+  /** For an input that shows the label itself, as a checkbox does. */
+  labelInside?: boolean;
+  children: ReactNode;
+}
+
 /** The label above any input, and its hint and error below. */
 export function FieldFrame({
   label,
   required,
   hint,
   error,
+  labelInside,
   children,
-}: FieldLabels & { children: ReactNode }): ReactNode {
+}: Props): ReactNode {
   useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
-      <Text variant="label">{required ? `${label} *` : label}</Text>
+      {!labelInside && <Text variant="label">{required ? `${label} *` : label}</Text>}
       {children}
       {!!error && (
         <View role="alert" style={styles.error}>

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import type { FieldType } from '@/models/application';
 
 import { AssetField } from './AssetField';
@@ -29,7 +30,17 @@ function isKnown(type: string): type is FieldType {
 }
 
 export function FieldInput(props: FieldProps): ReactNode {
-  const { type } = props.field;
+  const { type, label, required, hint } = props.field;
   const Component = isKnown(type) ? COMPONENTS[type] : UnknownField;
-  return <Component {...props} />;
+  return (
+    <FieldFrame
+      label={label}
+      labelInside={type === 'checkbox'}
+      required={required && !props.readOnly}
+      hint={hint}
+      error={props.error}
+    >
+      <Component {...props} />
+    </FieldFrame>
+  );
 }

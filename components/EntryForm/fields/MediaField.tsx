@@ -10,6 +10,7 @@ import { themedStyles } from '@/context/ThemeContext';
 import { mediaIn } from '@/models/media';
 import { RADIUS, SPACE } from '@/styles/layout';
 
+import { useOpenForm } from '../FormContext';
 import { CapturePreview } from '../media/CapturePreview';
 import { KINDS, TILE_SIZE } from '../media/kinds';
 import { MediaTile } from '../media/MediaTile';
@@ -20,6 +21,7 @@ import type { FieldProps } from './types';
 export function MediaField(props: FieldProps): ReactNode {
   const { field, value, error, readOnly, onChange } = props;
   const styles = useStyles();
+  const { entryId } = useOpenForm().editor;
   const camera = useCapture(props);
   const items = mediaIn({ value });
 
@@ -31,6 +33,7 @@ export function MediaField(props: FieldProps): ReactNode {
         {items.map((item, index) => (
           <MediaTile
             key={item.remoteKey}
+            entryId={entryId}
             item={item}
             name={`${KINDS[item.kind].label} ${index + 1}`}
             onRemove={

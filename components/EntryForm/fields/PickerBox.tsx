@@ -75,7 +75,7 @@ export function PickerBox({
   return (
     <View style={[input.box, !!error && styles.invalid]}>
       <Touchable
-        aria-label={[field.label, text, detail].filter(Boolean).join(', ')}
+        aria-label={[field.label, text || placeholder, detail].filter(Boolean).join(', ')}
         aria-busy={busy}
         accessibilityHint={error ?? field.hint}
         onPress={() => onPress?.()}

@@ -27,15 +27,16 @@ const STATES: Record<FileState, Required<TagProps>> = {
 };
 
 interface Props {
+  entryId: string;
   item: MediaItem;
   name: string;
   onRemove?(): void;
 }
 
-export function MediaTile({ item, name, onRemove }: Props): ReactNode {
+export function MediaTile({ entryId, item, name, onRemove }: Props): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const file = useMediaFile(item);
+  const file = useMediaFile(entryId, item);
   const [viewing, setViewing] = useState(false);
   const state = file.state && STATES[file.state];
 

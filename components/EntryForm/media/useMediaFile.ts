@@ -7,8 +7,6 @@ import { attachmentsByKeys } from '@/db/attachments';
 import type { UploadState } from '@/models/media';
 import type { MediaItem } from '@/models/values';
 
-import { useOpenForm } from '../FormContext';
-
 /** `remote` is on the server alone, and `missing` is nowhere. */
 export type FileState = UploadState | 'remote' | 'downloading' | 'missing';
 
@@ -21,9 +19,8 @@ export interface MediaFile {
   download: Action;
 }
 
-export function useMediaFile(item: MediaItem): MediaFile {
+export function useMediaFile(entryId: string, item: MediaItem): MediaFile {
   const { attachments } = useWorkspace();
-  const { entryId } = useOpenForm().editor;
   const { remoteKey, kind, mimeType, sizeBytes } = item;
   const [uri, setUri] = useState<string | null>();
   const [downloaded, setDownloaded] = useState(0);
