@@ -15,7 +15,7 @@ import { MESSAGES } from '@/models/messages';
 import { toSentence } from '@/models/problem';
 
 import { ApplicationRow } from './ApplicationRow';
-import { AssetFinder } from './AssetFinder';
+import { AssetShortcuts } from './AssetShortcuts';
 import { Figures } from './Figures';
 import { HomeHeader } from './HomeHeader';
 
@@ -38,7 +38,7 @@ export function ApplicationsScreen(): ReactNode {
             detail={toSentence(syncProblem)}
           />
         )}
-        <AssetFinder />
+        <AssetShortcuts />
         <SectionTitle>Applications</SectionTitle>
         {loading && <Skeleton />}
         {problem && <ErrorState problem={problem} onRetry={retry} />}

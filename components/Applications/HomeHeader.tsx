@@ -23,8 +23,8 @@ export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNo
     <HeaderBand overlapped>
       <View style={styles.row}>
         <Touchable
-          aria-label="Profile menu"
-          accessibilityHint={name}
+          aria-label={`Profile menu: ${organisation} ${name}`}
+
           onPress={() => setMenuOpen(true)}
           style={[styles.row, styles.fill]}
         >

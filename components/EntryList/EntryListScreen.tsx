@@ -59,11 +59,8 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
       const retry = (): void => [permitted, entries].forEach((query) => query.retry());
       return <ErrorState problem={entries.problem} onRetry={retry} />;
     }
-    return entries.data ? (
-      <NoEntries selection={selection} grant={grant} onShowAll={showAll} />
-    ) : (
-      <Skeleton />
-    );
+    if (entries.loading) return <Skeleton />;
+    return <NoEntries selection={selection} grant={grant} onShowAll={showAll} />;
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
@@ -46,16 +47,16 @@ export function ProfileCard({ profile, onSwitch }: Props): ReactNode {
           <Tag icon="check" label="Everything synced" />
         )}
       </TagRow>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label="Sign out"
           variant="soft"
           compact
-          style={styles.action}
+
           onPress={() => setSigningOut(true)}
         />
-        {onSwitch && <Button label="Switch" compact style={styles.action} onPress={onSwitch} />}
-      </View>
+        {onSwitch && <Button label="Switch" compact onPress={onSwitch} />}
+      </ButtonRow>
       {signingOut && <SignOutSheet profile={profile} onClose={() => setSigningOut(false)} />}
     </Card>
   );
@@ -65,6 +66,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1 },
-  actions: { flexDirection: 'row', gap: SPACE.sm },
-  action: { flex: 1 },
 });

@@ -42,7 +42,9 @@ export function WelcomeFrame({ subtitle, compact, onBack, children, below }: Pro
         contentContainerStyle={{ paddingBottom: bottom + SPACE.xl }}
       >
         <View style={[styles.panel, short && styles.shortPanel]}>
-          <Image source={MARK} alt="" style={[styles.mark, short && styles.smallMark]} />
+          <View aria-hidden>
+            <Image source={MARK} style={[styles.mark, short && styles.smallMark]} />
+          </View>
           <Text role="heading" variant="display" centred>
             Gaugebook
           </Text>

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SIZE, SPACE } from '@/styles/layout';
 
-export function AssetFinder(): ReactNode {
+export function AssetShortcuts(): ReactNode {
   const navigation = useStackNavigation();
   return (
     <View style={styles.row}>
