@@ -90,10 +90,12 @@ const MIGRATIONS = [
   `,
 ];
 
+export const FORMAT = MIGRATIONS.length;
+
 export async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.query<{ user_version: number }>('PRAGMA user_version');
   const format = row?.user_version ?? 0;
-  if (format > MIGRATIONS.length) {
+  if (format > FORMAT) {
     throw new Problem(
       'This data is from a newer Gaugebook',
       'Update the app to open it. Nothing has been changed.',

@@ -15,6 +15,8 @@ const AUTOSAVE_DELAY = 300;
 export interface Autosave {
   /** Stores any typing that is not stored yet. */
   flush(): Promise<void>;
+  /** The same, but a failure shows on the form and is not thrown. */
+  flushOrWarn(): Promise<void>;
   /** Stores the draft now. Without `evenIfUntouched`, a form as it opened leaves nothing. */
   store(options: { evenIfUntouched: boolean }, also?: (sql: Sql) => Promise<void>): Promise<void>;
   /** Runs a write that takes the place of the draft, so that no late autosave brings it back. */
@@ -62,14 +64,20 @@ export function createAutosave(
     if (form.store.getState().inputs !== handled) await store({ evenIfUntouched: false });
   }
 
+  function flushOrWarn(): Promise<void> {
+    return flush().catch((error: unknown) =>
+      form.store.setState({ draftProblem: toProblem(error) }),
+    );
+  }
+
   form.store.subscribe(({ inputs }, before) => {
     if (inputs === before.inputs) return;
     // Not put off by further typing, or steady typing would never be stored.
     cancelTimer ??= clock.after(AUTOSAVE_DELAY, () => {
       cancelTimer = null;
-      flush().catch((error: unknown) => form.store.setState({ draftProblem: toProblem(error) }));
+      void flushOrWarn();
     });
   });
 
-  return { flush, store, supersede };
+  return { flush, flushOrWarn, store, supersede };
 }

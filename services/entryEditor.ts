@@ -118,7 +118,7 @@ export function createEntryEditor(
       requireRoomForMedia();
       const item = await storeCapture(context, entryId, capture);
       form.set(fieldKey, [...mediaIn({ held: inputs()[fieldKey] }), item]);
-      await autosave.flush();
+      await autosave.flushOrWarn();
     },
     flush: autosave.flush,
     close: () => autosave.flush().finally(events.onClose),
