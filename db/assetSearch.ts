@@ -9,6 +9,7 @@ import { rankShortlist } from './rankShortlist';
 
 const SHORTLIST = 50;
 const LONGEST_QUERY = 200;
+const BEST_FIRST = 'ORDER BY in_code DESC, merit DESC, size, place';
 
 // Normalised text holds no GLOB wildcard, so what a user types is only ever matched as text.
 const anywhere = (text: string): string => `*${text}*`;
@@ -20,8 +21,7 @@ function codesWhere(sql: Sql, test: string, value: string): Promise<Asset[]> {
   return selectAssets(sql, clauses, [value]);
 }
 
-const anyOf = (patterns: string[]): string =>
-  `(${patterns.map(() => 'words GLOB ?').join(' OR ')})`;
+const anyOf = (patterns: string[]): string => `(${patterns.map(() => 'text GLOB ?').join(' OR ')})`;
 
 /** Best first: a piece of the code, then whole words, then word starts, then the shortest text. */
 function holdingEveryTerm(sql: Sql, terms: Term[], key: string): Promise<Asset[]> {
@@ -33,13 +33,12 @@ function holdingEveryTerm(sql: Sql, terms: Term[], key: string): Promise<Asset[]
     [wholeWord(typed)],
     [wordStart(typed), ...corrections.map(wholeWord)],
   ]);
-  return selectAssets(
-    sql,
-    `WHERE ${needs.map(anyOf).join(' AND ')} AND active
-     ORDER BY code_key GLOB ? DESC, ${merits.map(anyOf).join(' + ')} DESC, length(words), code_key
-     LIMIT ${SHORTLIST}`,
-    [...needs.flat(), anywhere(key), ...merits.flat()],
-  );
+  const shortlist = `
+    SELECT place, instr(text, ?) BETWEEN 1 AND instr(substr(text, 2), ' ') AS in_code,
+      ${merits.map(anyOf).join(' + ')} AS merit, length(text) AS size
+    FROM asset_texts WHERE ${needs.map(anyOf).join(' AND ')} ${BEST_FIRST} LIMIT ${SHORTLIST}`;
+  const params = [key, ...merits.flat(), ...needs.flat()];
+  return selectAssets(sql, `JOIN (${shortlist}) USING (place) ${BEST_FIRST}`, params);
 }
 
 async function nearMisses(sql: Sql, terms: Term[], key: string): Promise<Asset[]> {

@@ -31,6 +31,20 @@ test('what an interrupted download left is not mixed into the next', async () =>
   expect((await searchAssets(sql, '')).map(({ id }) => id)).toEqual(['2']);
 });
 
+test('each asset is found by its own words, across large pages with retired assets', async () => {
+  const rows = Array.from({ length: 5000 }, (_, n): AssetRow => {
+    return [`${n}`, `T-${n}`, `Pump no${n}x`, 'Yard', null, n % 7 > 0];
+  });
+  const sql = await registerOf([row('old')]);
+  await beginStaging(sql);
+  await stageAssets(sql, rows.slice(0, 2500));
+  await stageAssets(sql, rows.slice(2500));
+  await swapInStagedAssets(sql);
+  for (const id of ['1', '1000', '2500', '4999']) {
+    expect(await searchAssets(sql, `no${id}x`)).toMatchObject([{ id }]);
+  }
+});
+
 test('text is stored as it came, and extra columns are ignored', async () => {
   const name = '6" \\ valve\n["é"] 🙂';
   const sql = await registerOf([

@@ -1,49 +1,63 @@
 import type { AssetRow } from '@/models/asset';
 import { compactCode, normaliseForSearch } from '@/models/searchText';
-import { ASSET_INDEXES, assetTables } from './assetSchema';
+import { ASSET_INDEXES, ASSET_TABLES, createAssetTables } from './assetSchema';
 import type { Sql } from './database';
 
+/** Few enough that a tap never waits long for the JavaScript thread. */
+const ROWS_PER_INSERT = 1000;
+
+// The OFFSET keeps SQLite from merging the two queries, which would parse a row once per column.
+const INSERT_ASSETS = `
+  INSERT INTO staged_assets (code_key, id, code, name, area, parent_id, active)
+  SELECT ${[0, 1, 2, 3, 4, 5, 6].map((column) => `json_extract(cells, '$[${column}]')`).join()}
+  FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
+const INSERT_TEXTS = 'INSERT INTO staged_asset_texts (text) SELECT value FROM json_each(?)';
+const INSERT_WORDS = 'INSERT OR IGNORE INTO staged_asset_words SELECT value FROM json_each(?)';
+
 export async function dropStaging(sql: Sql): Promise<void> {
-  await sql.exec('DROP TABLE IF EXISTS staged_assets; DROP TABLE IF EXISTS staged_asset_words');
+  for (const table of ASSET_TABLES) await sql.exec(`DROP TABLE IF EXISTS staged_${table}`);
 }
 
 export async function beginStaging(sql: Sql): Promise<void> {
   await dropStaging(sql);
-  await sql.exec(assetTables('staged_'));
+  await sql.exec(createAssetTables('staged_'));
+}
+
+/** Adds the normalised form of `words`, and a space, to `before`. */
+type AddSpelling = (before: string, words: string) => string;
+
+async function insertAssets(sql: Sql, rows: AssetRow[], addSpelling: AddSpelling): Promise<void> {
+  // One of each per row, in the same order, gives an asset and its text the same place.
+  const assets: unknown[][] = [];
+  const texts: string[] = [];
+  // An array pattern would run an iterator for every row, which is slow without a JIT.
+  rows.forEach(({ 0: id, 1: code, 2: name, 3: area, 4: parentId, 5: active }) => {
+    const key = compactCode(code);
+    assets.push([key, id, code, name, area, parentId, active]);
+    texts.push(active ? addSpelling(name.split(' ').reduce(addSpelling, ` ${key} `), area) : '');
+  });
+  await sql.query(INSERT_ASSETS, [JSON.stringify(assets)]);
+  await sql.query(INSERT_TEXTS, [JSON.stringify(texts)]);
 }
 
 export async function stageAssets(sql: Sql, rows: AssetRow[]): Promise<void> {
   // A register repeats its words and areas, so each is normalised once a page.
   const spellings = new Map<string, string>();
-  const withSpelling = (before: string, text: string): string => {
-    let spelling = spellings.get(text);
-    if (spelling === undefined) spellings.set(text, (spelling = `${normaliseForSearch(text)} `));
+  const addSpelling: AddSpelling = (before, words) => {
+    let spelling = spellings.get(words);
+    if (spelling === undefined) spellings.set(words, (spelling = `${normaliseForSearch(words)} `));
     return before + spelling;
   };
-  // Indexing, because destructuring runs an iterator per row where there is no JIT.
-  const searchable = rows.map((row) => {
-    const key = compactCode(row[1]);
-    const words = withSpelling(row[2].split(' ').reduce(withSpelling, ` ${key} `), row[3]);
-    return [row[0], row[1], row[2], row[3], row[4], row[5], key, words];
-  });
-  await sql.query(
-    `INSERT INTO staged_assets (id, code, name, area, parent_id, active, code_key, words)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3,
-            value ->> 4, value ->> 5, value ->> 6, value ->> 7
-     FROM json_each(?)`,
-    [JSON.stringify(searchable)],
-  );
-  await sql.query('INSERT OR IGNORE INTO staged_asset_words SELECT value FROM json_each(?)', [
-    JSON.stringify([...spellings.values()].join('').split(' ')),
-  ]);
+  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+    await insertAssets(sql, rows.slice(from, from + ROWS_PER_INSERT), addSpelling);
+  }
+  await sql.query(INSERT_WORDS, [JSON.stringify([...spellings.values()].join('').split(' '))]);
 }
 
 /** Indexes are built last, which is quicker than keeping them in order row by row. */
 export async function swapInStagedAssets(sql: Sql): Promise<void> {
-  await sql.exec(`
-    DROP TABLE assets;
-    DROP TABLE asset_words;
-    ALTER TABLE staged_assets RENAME TO assets;
-    ALTER TABLE staged_asset_words RENAME TO asset_words;
-    ${ASSET_INDEXES}`);
+  for (const table of ASSET_TABLES) {
+    await sql.exec(`DROP TABLE ${table}; ALTER TABLE staged_${table} RENAME TO ${table}`);
+  }
+  await sql.exec(ASSET_INDEXES);
 }
