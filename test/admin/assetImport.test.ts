@@ -61,7 +61,7 @@ describe('a CSV file', () => {
     ['"Perhaps"', 'code,status\nP-1,Perhaps'],
     ['more cells than headings', 'code,name,area\nP-1,Pump, feed,North'],
     ['row 3 cannot be read', 'code,name\nP-1,Pump\nP-2,"Pump\nP-3,Fan'],
-    ['A quotation mark is not closed', 'code,name\nP-1,"Pump\nP-2,"Fan"\nP-3,Drum'],
+    ['row 2 cannot be read', 'code,name\nP-1,"Pump\nP-2,"Fan"\nP-3,Drum'],
     ['has been rounded', 'code,name\n1.23457E+11,Pump'],
     ['longer than 100 characters', `code\n${'P'.repeat(101)}`],
     ['no assets to import', 'code,name\n'],

@@ -21,16 +21,6 @@ const TOTAL_ROW = /^(grand |sub-?)?totals?(:.*| \d.*)?$/i;
 
 const isBlank = (cell: Cell): boolean => textIn(cell) === '';
 
-/** Why the cells cannot be trusted to stand under their headings. */
-function misalignment(cells: Cell[], width: number): string | undefined {
-  if (cells.some((cell) => typeof cell === 'string' && /^".*[\r\n]/.test(cell))) {
-    return 'A quotation mark is not closed, and takes in the next row';
-  }
-  return cells.slice(width).every(isBlank)
-    ? undefined
-    : 'There are more cells than headings (text with a comma needs quotes)';
-}
-
 /** How a spreadsheet has spoilt a code, if it has. */
 function damageTo(cell: Cell | undefined, padsNumbers: boolean): string | undefined {
   if (cell instanceof Date) return 'has become a date (format the column as text and retype it)';
@@ -78,8 +68,11 @@ export function rowReader(
       const damage = damageTo(cells[columns[attribute] ?? -1], padsNumbers);
       if (damage) asset.fault = { cause: `The ${attribute} ${damage}` };
     }
-    const cause = misalignment(cells, headings.length);
-    if (cause) asset.fault = { cause };
+    if (!cells.slice(headings.length).every(isBlank)) {
+      asset.fault = {
+        cause: 'There are more cells than headings (text with a comma needs quotes)',
+      };
+    }
     return asset;
   };
 }

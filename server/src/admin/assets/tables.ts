@@ -1,8 +1,6 @@
 import { createReadStream, readFileSync } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { CsvError, type Options, parse } from 'csv-parse';
-import { strFromU8, unzipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
 import { Problem } from '@/models/problem';
 
 /** Text, but for what a workbook holds as a number, a date or a tick. Null where empty. */
@@ -65,6 +63,9 @@ export async function* csvRows(
 }
 
 export async function openWorkbook(file: string): Promise<Workbook> {
+  // Loaded only here, to keep every other command quick to start.
+  const { strFromU8, unzipSync } = await import('fflate');
+  const { default: readWorkbook } = await import('read-excel-file/node');
   const bytes = readFileSync(file);
   try {
     const styles = unzipSync(bytes, { filter: ({ name }) => name === 'xl/styles.xml' });

@@ -17,7 +17,8 @@ export interface Sheet {
 type SheetWriter = (sheet: Sheet, file: string) => Promise<void>;
 
 // A workbook is built in memory.
-const WORKBOOK_ROWS = 100_000;
+const WORKBOOK_CELLS = 3_000_000;
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 const COLUMN_WIDTH = 20;
 
 function* withHeadings({ headings, rows }: Sheet): Generator<Cell[]> {
@@ -36,7 +37,7 @@ const writeCsv: SheetWriter = (sheet, file) =>
       quoted_match: /[\r\n\t;]/,
       cast: { date: (date) => date.toISOString() },
     }),
-    createWriteStream(file),
+    createWriteStream(file, { highWaterMark: WRITE_BUFFER_BYTES }),
   );
 
 function toWorkbookCell(cell: Cell): WorkbookCell {
@@ -49,9 +50,9 @@ function toWorkbookCell(cell: Cell): WorkbookCell {
 const writeWorkbook: SheetWriter = async ({ headings, rows }, file) => {
   const data: WorkbookCell[][] = [headings.map((value) => ({ value, fontWeight: 'bold' }))];
   for (const row of rows) {
-    if (data.length > WORKBOOK_ROWS) {
+    if (data.length * headings.length > WORKBOOK_CELLS) {
       throw new Problem(
-        `A workbook takes at most ${count(WORKBOOK_ROWS, 'row')}`,
+        `A workbook takes at most ${count(WORKBOOK_CELLS, 'cell')}`,
         'Export to .csv, or choose fewer days with --from and --to.',
       );
     }
