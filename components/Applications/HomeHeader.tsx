@@ -22,12 +22,7 @@ export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNo
   return (
     <HeaderBand overlapped>
       <View style={styles.row}>
-        <Touchable
-          aria-label={`Profile menu: ${organisation} ${name}`}
-
-          onPress={() => setMenuOpen(true)}
-          style={[styles.row, styles.fill]}
-        >
+        <Touchable onPress={() => setMenuOpen(true)} style={[styles.row, styles.fill]}>
           <Avatar name={name} size={SIZE.control} variant="header" />
           <View style={styles.fill}>
             <HeaderText variant="small" numberOfLines={1}>
@@ -37,7 +32,9 @@ export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNo
               <HeaderText variant="heading" numberOfLines={1}>
                 {name}
               </HeaderText>
-              <Icon name="chevron-down" size={18} color="onBrand" />
+              <View role="img" aria-label="Profile menu">
+                <Icon name="chevron-down" size={18} color="onBrand" />
+              </View>
             </View>
           </View>
         </Touchable>

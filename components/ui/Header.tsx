@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, RADIUS, SIZE, SPACE } from '@/styles/layout';
@@ -7,6 +8,7 @@ import { BAR_TEXT_SCALE } from '@/styles/typography';
 
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
+import { ScrollOffsetContext } from './Screen';
 import { Text } from './Text';
 
 const LONG_TITLE = 16;
@@ -14,17 +16,26 @@ const LONG_TITLE = 16;
 interface BandProps {
   /** Lets the card that follows ride up over the header's lower edge. */
   overlapped?: boolean;
+  /** Says that this card stays in place while the list below it scrolls. */
+  pinned?: boolean;
   children?: ReactNode;
 }
 
-export function HeaderBand({ overlapped, children }: BandProps): ReactNode {
+export function HeaderBand({ overlapped, pinned, children }: BandProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const scrollOffset = use(ScrollOffsetContext);
+  // The edge draws back as the card scrolls away, or the page's text would pass over the gradient.
+  const travel = overlapped && !pinned ? SIZE.headerOverlap : 0;
+  const drawnBack = useAnimatedStyle(() => ({
+    transform: [{ translateY: -clamp(scrollOffset?.get() ?? 0, 0, travel) }],
+  }));
   return (
-    <Gradient
-      style={[styles.band, { paddingTop: top + SPACE.lg }, overlapped && styles.overlapped]}
-    >
+    <View style={[styles.band, { paddingTop: top + SPACE.lg }, overlapped && styles.overlapped]}>
+      <Animated.View style={[StyleSheet.absoluteFill, drawnBack]}>
+        <Gradient style={styles.gradient} />
+      </Animated.View>
       <View style={styles.column}>{children}</View>
-    </Gradient>
+    </View>
   );
 }
 
@@ -55,11 +66,11 @@ export function Header({
   onBack,
   onClose,
   actions,
-  overlapped,
   children,
+  ...band
 }: Props): ReactNode {
   return (
-    <HeaderBand overlapped={overlapped}>
+    <HeaderBand {...band}>
       <View style={styles.row}>
         {onBack && <IconButton variant="header" icon="arrow-left" label="Back" onPress={onBack} />}
         {onClose && <IconButton variant="header" icon="x" label="Close" onPress={onClose} />}
@@ -77,8 +88,9 @@ export function Header({
 }
 
 const styles = StyleSheet.create({
-  band: {
-    paddingBottom: SPACE.lg,
+  band: { paddingBottom: SPACE.lg },
+  gradient: {
+    flex: 1,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
   },

@@ -1,5 +1,5 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -7,12 +7,15 @@ import {
   View,
   type FlatListProps,
   type ScrollViewProps,
-  type ViewStyle,
 } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/context/ThemeContext';
 import { COLUMN, SPACE } from '@/styles/layout';
+
+/** How far the screen's content has scrolled. */
+export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
 
 interface Props {
   children: ReactNode;
@@ -25,13 +28,16 @@ export function Screen({ children, footer }: Props): ReactNode {
   const { left, right } = useSafeAreaInsets();
   // A banner pushes the screen down from the top of the window.
   const { y } = useSafeAreaFrame();
+  const scrollOffset = useSharedValue(0);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={y}
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <ScrollOffsetContext value={scrollOffset}>{children}</ScrollOffsetContext>
+      </View>
       {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );
@@ -48,43 +54,41 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** The readable column, ending clear of the tab bar or the home bar. */
-function useContentStyle(): ViewStyle {
+function useScrolling(contentStyle: ScrollViewProps['contentContainerStyle']): ScrollViewProps {
+  const offset = use(ScrollOffsetContext);
   const { bottom } = useSafeAreaInsets();
   const clearance = use(TabBarLayoutContext)?.height ?? bottom;
-  return { ...COLUMN, gap: SPACE.sm, paddingBottom: clearance + SPACE.xl };
+  return {
+    contentContainerStyle: [
+      COLUMN,
+      { gap: SPACE.sm, paddingBottom: clearance + SPACE.xl },
+      contentStyle,
+    ],
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }) => offset?.set(nativeEvent.contentOffset.y),
+  };
 }
 
 export function ScreenScroll({
   contentContainerStyle,
   ...rest
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const content = useContentStyle();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...rest}
-      contentContainerStyle={[content, contentContainerStyle]}
-    />
-  );
+  const scrolling = useScrolling(contentContainerStyle);
+  return <ScrollView {...scrolling} {...rest} />;
 }
 
 export function ScreenList<Item>({
   contentContainerStyle,
   ...rest
 }: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
-  const content = useContentStyle();
-  return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      {...rest}
-      contentContainerStyle={[content, contentContainerStyle]}
-    />
-  );
+  const scrolling = useScrolling(contentContainerStyle);
+  return <FlatList {...scrolling} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  body: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden' },
   footer: {
     paddingTop: SPACE.md,
     borderTopWidth: 1,
