@@ -58,7 +58,7 @@ export function CombineSheet({
     <Sheet title="Combine both edits" firm={Object.keys(picks).length > 0} onClose={onClose}>
       <Text color="secondary" centred>
         {contested > 0
-          ? `You both changed ${countOf(contested, 'field')}. Pick which value to keep.`
+          ? `You both changed ${countOf(contested, 'field')}. Pick a side.`
           : 'No field was changed by both of you, so every change is kept.'}
       </Text>
       {differing.length > 0 && <SideHeadings />}

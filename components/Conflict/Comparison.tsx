@@ -10,7 +10,13 @@ import { SPACE } from '@/styles/layout';
 import { SideHeadings, SideValues } from './SideBySide';
 
 /** The fields that differ, with those that match folded away below. */
-export function Comparison({ rows }: { rows: FieldComparison[] }): ReactNode {
+export function Comparison({
+  entryId,
+  rows,
+}: {
+  entryId: string;
+  rows: FieldComparison[];
+}): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const matching = rows.filter((row) => !row.differs).length;
   const shown = rows.filter((row) => row.differs || unfolded);
@@ -19,7 +25,7 @@ export function Comparison({ rows }: { rows: FieldComparison[] }): ReactNode {
       {matching === rows.length && <Notice title="Both sides hold the same values" />}
       {shown.length > 0 && <SideHeadings />}
       {shown.map((row) => (
-        <SideValues key={row.field.key} row={row} />
+        <SideValues key={row.field.key} entryId={entryId} row={row} />
       ))}
       {matching > 0 && (
         <Button

@@ -75,7 +75,7 @@ export function ConflictCard({
           detail="Nothing was overwritten. Please choose once more."
         />
       )}
-      <Comparison rows={rows} />
+      <Comparison entryId={entry.id} rows={rows} />
       <ConflictChoices
         key={shown.opId}
         {...events}

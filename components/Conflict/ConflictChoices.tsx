@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { useAction } from '@/components/ui/useAction';
@@ -84,14 +85,14 @@ export function ConflictChoices({
         <Notice title="Choosing needs a valid licence" detail="Both sides are kept until then." />
       )}
       <ProblemNotice problem={choose.problem} />
-      <View style={styles.pair}>
+      <ButtonRow>
         <Button {...half} label="Keep mine" onPress={() => choose.run(keepMine)} />
         <Button
           {...half}
           label="Take server"
           onPress={() => (hasDraft ? setSheet('dropDraft') : choose.run(takeServer))}
         />
-      </View>
+      </ButtonRow>
       <Button
         label="Combine"
         icon="git-merge"
@@ -125,6 +126,5 @@ export function ConflictChoices({
 
 const styles = StyleSheet.create({
   choices: { gap: SPACE.sm },
-  pair: { flexDirection: 'row', gap: SPACE.sm },
-  half: { flex: 1, paddingHorizontal: SPACE.sm },
+  half: { paddingHorizontal: SPACE.sm },
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { KINDS } from '@/components/EntryForm/media/kinds';
+import { MediaTile } from '@/components/EntryForm/media/MediaTile';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { valueText } from '@/components/ui/valueText';
 import { themedStyles } from '@/context/ThemeContext';
 import type { FieldComparison, Side } from '@/models/combine';
+import { mediaIn } from '@/models/media';
 import { isEmpty } from '@/models/values';
 import { RADIUS, SPACE } from '@/styles/layout';
 
@@ -29,24 +32,38 @@ export function SideHeadings(): ReactNode {
 }
 
 /** One field on both sides, tinted where they differ. */
-export function SideValues({ row }: { row: FieldComparison }): ReactNode {
+export function SideValues({ entryId, row }: { entryId: string; row: FieldComparison }): ReactNode {
   const styles = useStyles();
   return (
     <View role="group" aria-label={row.field.label} style={styles.field}>
       <Text variant="label">{row.field.label}</Text>
       <View style={styles.pair}>
         {SIDES.map(({ side, name }) => {
-          const text = valueText(row.field, row[side]);
-          const standsOut = row.differs && !isEmpty(row[side]);
+          const value = row[side];
+          const text = valueText(row.field, value);
+          const files = mediaIn({ value });
+          const standsOut = row.differs && !isEmpty(value);
           return (
             <View
               key={side}
-              accessible
+              accessible={files.length === 0}
               role="group"
               aria-label={`${name}: ${text}`}
               style={[styles.cell, standsOut && styles.differs]}
             >
               <Text color={standsOut ? 'text' : 'secondary'}>{text}</Text>
+              {files.length > 0 && (
+                <View style={styles.files}>
+                  {files.map((item, index) => (
+                    <MediaTile
+                      key={item.remoteKey}
+                      entryId={entryId}
+                      item={item}
+                      name={`${KINDS[item.kind].label} ${index + 1}`}
+                    />
+                  ))}
+                </View>
+              )}
             </View>
           );
         })}
@@ -117,6 +134,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.box,
     backgroundColor: colors.iconBox,
   },
+  files: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, paddingTop: SPACE.sm },
   differs: { backgroundColor: colors.conflictTint },
   option: {
     flexDirection: 'row',
