@@ -10,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { IconBox } from '@/components/ui/IconBox';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScreenList } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
 import { Text } from '@/components/ui/Text';
@@ -17,20 +18,17 @@ import { usePullToSync } from '@/components/ui/useSyncNow';
 import { useConnection } from '@/context/GaugebookContext';
 import { useNow } from '@/context/useNow';
 import { usePagedQuery } from '@/context/usePagedQuery';
-import { useQuery } from '@/context/useQuery';
-import { visibleApplications } from '@/db/applications';
-import { assetById } from '@/db/assets';
 import { listEntries } from '@/db/entries';
 import type { Application } from '@/models/application';
 import { isLicensed } from '@/models/appState';
 import type { Asset } from '@/models/asset';
-import { assetFieldOf } from '@/models/form';
 import { SPACE } from '@/styles/layout';
 
 import { Hierarchy } from './Hierarchy';
 import { NewEntrySheet } from './NewEntrySheet';
+import { useAssetPage } from './useAssetPage';
 
-function About({ asset }: { asset: Asset }): ReactNode {
+function About({ asset, children }: { asset: Asset; children: ReactNode }): ReactNode {
   return (
     <View style={styles.about}>
       <Card style={styles.card}>
@@ -43,10 +41,8 @@ function About({ asset }: { asset: Asset }): ReactNode {
           </TagRow>
         </View>
       </Card>
-      <Hierarchy assetId={asset.id} />
-      <Text role="heading" variant="heading" style={styles.heading}>
-        Recent entries
-      </Text>
+      {children}
+      <SectionTitle>Recent entries</SectionTitle>
     </View>
   );
 }
@@ -56,13 +52,11 @@ export function AssetScreen({ navigation, route }: StackProps<'Asset'>): ReactNo
   const now = useNow();
   const licensed = useConnection(isLicensed);
   const [choosing, setChoosing] = useState(false);
-  const query = useQuery((sql) => assetById(sql, assetId), [assetId]);
+  const query = useAssetPage(assetId);
   const entries = usePagedQuery((sql, limit) => listEntries(sql, { assetId }, limit), [assetId]);
-  const offered = (useQuery(visibleApplications).data ?? [])
-    .filter(({ application, permission }) => permission.canCreate && assetFieldOf(application))
-    .map(({ application }) => application);
 
-  const asset = query.data;
+  const page = query.data;
+  const { asset, offered = [] } = page ?? {};
   const mayCreate = asset?.active && licensed && offered.length > 0;
 
   function create({ id: applicationId }: Application): void {
@@ -88,7 +82,13 @@ export function AssetScreen({ navigation, route }: StackProps<'Asset'>): ReactNo
         renderItem={({ item }) => <EntryRow entry={item} now={now} showApplication />}
         onEndReached={entries.loadMore}
         refreshControl={usePullToSync()}
-        ListHeaderComponent={asset && <About asset={asset} />}
+        ListHeaderComponent={
+          page && (
+            <About asset={page.asset}>
+              <Hierarchy page={page} onShowMore={query.showMoreChildren} />
+            </About>
+          )
+        }
         ListEmptyComponent={
           asset ? (
             <QueryFallback query={entries}>
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
   about: { gap: SPACE.sm },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1, gap: SPACE.xs },
-  heading: { paddingTop: SPACE.md },
 });

@@ -47,7 +47,7 @@ export function StopRow({ stop, isNext, now, onPress }: Props): ReactNode {
               size={16}
               color={read ? 'success' : 'warning'}
             />
-            <Text variant="caption" color={read ? 'success' : 'warning'} style={styles.words}>
+            <Text variant="caption" style={styles.words}>
               {read ? 'Done' : 'Skipped'} by {entry.authorName ?? 'you'},{' '}
               {formatMoment(entry.createdAt, now)}
             </Text>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { percentOf } from '@/components/ui/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusTag } from '@/components/ui/StatusTag';
+import { TagRow } from '@/components/ui/TagRow';
 import { Text } from '@/components/ui/Text';
 import { TitleLine } from '@/components/ui/TitleLine';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,26 +34,26 @@ export function QueueRow(props: Props): ReactNode {
   const error = progress ? null : entry.lastError;
   const mayAct = error !== null && circumstances.licensed;
   const refused = isRefused(entry.record);
-  const retriesInline = mayAct && !refused;
 
   return (
     <Card dense style={styles.card}>
       <View style={styles.row}>
         <Touchable onPress={() => onOpen()} style={styles.words}>
           <TitleLine title={entry.title}>
-            {progress ? (
+            {progress && (
               <Text variant="small" color="secondary">
                 {progress.percent}%
               </Text>
-            ) : (
-              !retriesInline && <StatusTag status={entry.status} />
             )}
           </TitleLine>
-          <Text variant="caption" color="secondary">
-            {permission.canView
-              ? application.name
-              : `${application.name} is no longer open to you.`}
-          </Text>
+          <TagRow>
+            <StatusTag status={entry.status} />
+            <Text variant="caption" color="secondary" style={styles.origin}>
+              {permission.canView
+                ? application.name
+                : `${application.name} is no longer open to you.`}
+            </Text>
+          </TagRow>
           {!!error && (
             <Text variant="caption" color={entry.status === 'error' ? 'danger' : 'warning'}>
               {error}
@@ -62,7 +63,7 @@ export function QueueRow(props: Props): ReactNode {
             {progress?.label ?? describeWait(entry.record, circumstances)}
           </Text>
         </Touchable>
-        {retriesInline && <RetryButton entryId={entry.id} />}
+        {mayAct && !refused && <RetryButton entryId={entry.id} />}
       </View>
       {progress && <ProgressBar {...progress} />}
       {mayAct && refused && <RefusalActions {...props} />}
@@ -73,5 +74,6 @@ export function QueueRow(props: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1, gap: SPACE.xxs },
+  words: { flex: 1, gap: SPACE.xs },
+  origin: { flexShrink: 1 },
 });

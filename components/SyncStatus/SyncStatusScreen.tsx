@@ -1,39 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ConflictCard } from '@/components/Conflict/ConflictCard';
 import type { TabProps } from '@/components/routes';
-import { ConnectionBadge } from '@/components/ui/ConnectionBadge';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { countOf, formatAgo, formatCount } from '@/components/ui/format';
-import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
+import { countOf } from '@/components/ui/format';
 import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScreenList } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { usePullToSync, useSyncNow } from '@/components/ui/useSyncNow';
+import { usePullToSync } from '@/components/ui/useSyncNow';
 import { useConnection } from '@/context/GaugebookContext';
 import { useNow } from '@/context/useNow';
 import { usePagedQuery } from '@/context/usePagedQuery';
-import { useQuery } from '@/context/useQuery';
 import { useSync } from '@/context/WorkspaceContext';
 import { withApplications, type EntryInApplication } from '@/db/entryApplications';
-import { readFact } from '@/db/facts';
 import { listQueue } from '@/db/queue';
 import { isLicensed } from '@/models/appState';
 import { toSentence } from '@/models/problem';
-import { SPACE } from '@/styles/layout';
 
 import { QueueRow } from './QueueRow';
+import { SyncHeader } from './SyncHeader';
 import { useChoiceGuard } from './useChoiceGuard';
 
 export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
   const queue = usePagedQuery(async (sql, limit) =>
     withApplications(sql, await listQueue(sql, limit)),
   );
-  const lastSyncAt = useQuery((sql) => readFact(sql, 'lastSyncAt')).data;
-  const { queued, drafts } = useSync((sync) => sync.unsent);
+  const drafts = useSync((sync) => sync.unsent.drafts);
   const problem = useSync((sync) => sync.problem);
   const circumstances = {
     online: useConnection((connection) => connection.online),
@@ -41,7 +33,6 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
     now: useNow(),
   };
   const guard = useChoiceGuard();
-  const syncNow = useSyncNow();
 
   function renderItem({ item }: { item: EntryInApplication }): ReactElement {
     const { id: entryId, applicationId, status, record } = item.entry;
@@ -73,17 +64,7 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
 
   return (
     <Screen>
-      <Header
-        title="Sync status"
-        subtitle={queued > 0 ? `${formatCount(queued)} in the queue` : 'Nothing waiting'}
-        overlapped
-        actions={
-          <View style={styles.actions}>
-            <ConnectionBadge />
-            <IconButton variant="header" icon="refresh-cw" label="Sync now" onPress={syncNow.run} />
-          </View>
-        }
-      />
+      <SyncHeader now={circumstances.now} />
       <ScreenList
         data={queue.data}
         keyExtractor={({ entry }) => entry.id}
@@ -109,19 +90,7 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
             />
           </QueryFallback>
         }
-        ListFooterComponent={
-          lastSyncAt ? (
-            <Text variant="caption" color="secondary" centred style={styles.lastSync}>
-              Last sync {formatAgo(lastSyncAt, circumstances.now)}
-            </Text>
-          ) : null
-        }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  lastSync: { paddingTop: SPACE.sm },
-});

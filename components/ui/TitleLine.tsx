@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function TitleLine({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
     <View style={styles.line}>
-      <Text variant="strong" numberOfLines={3} style={styles.title}>
+      <Text variant="strong" style={styles.title}>
         {title}
       </Text>
       <View style={styles.end}>{children}</View>
