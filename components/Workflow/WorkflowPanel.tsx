@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHistory } from '@/components/History/useHistory';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { formatMoment } from '@/components/ui/format';
 import { ProblemNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
 import { useConnection } from '@/context/GaugebookContext';
-import { useNow } from '@/context/useNow';
 import { useQuery } from '@/context/useQuery';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { entryById } from '@/db/entries';
@@ -22,7 +20,7 @@ import { isOpenState, openTransitions } from '@/models/workflow';
 import { SPACE } from '@/styles/layout';
 
 import { ChangedMeanwhile } from './ChangedMeanwhile';
-import { Comment } from './Comment';
+import { LastComment } from './LastComment';
 import { StateTag } from './StateTag';
 import { TransitionSheet } from './TransitionSheet';
 
@@ -47,16 +45,6 @@ const STATUS_BLOCKS: Record<EntryStatus, string | null> = {
 function blockOf(connection: ConnectionState, status: EntryStatus): string | null {
   if (!isLicensed(connection)) return 'Changing the state needs a valid licence.';
   return connection.online ? STATUS_BLOCKS[status] : 'Changing the state needs a connection.';
-}
-
-function LastComment({ shown }: Pick<Props, 'shown'>): ReactNode {
-  const now = useNow();
-  const last = useHistory(shown).data?.findLast(
-    ({ transition, version }) => transition && version <= shown.version,
-  );
-  if (!last?.transition?.comment) return null;
-  const byline = `${last.by.displayName} · ${formatMoment(last.receivedAt, now)}`;
-  return <Comment text={last.transition.comment} byline={byline} />;
 }
 
 function Panel({ application, shown, edited, onReload }: Props): ReactNode {
@@ -106,11 +94,11 @@ function Panel({ application, shown, edited, onReload }: Props): ReactNode {
         </Text>
         <StateTag application={application} state={state} />
       </View>
-      <LastComment shown={shown} />
+      {shown.version > 1 && <LastComment application={application} shown={shown} />}
       <ProblemNotice problem={problem} />
       {!chosen && changed}
       {transitions.length > 0 && (
-        <View style={styles.buttons}>
+        <ButtonRow>
           {transitions.map((transition, index) => (
             <Button
               key={transition.key}
@@ -118,10 +106,9 @@ function Panel({ application, shown, edited, onReload }: Props): ReactNode {
               variant={index === 0 ? 'primary' : 'outline'}
               disabled={!!block || !!changed}
               onPress={() => setChosen(transition)}
-              style={styles.button}
             />
           ))}
-        </View>
+        </ButtonRow>
       )}
       {!!note && (
         <Text variant="small" color="secondary">
@@ -154,6 +141,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });
