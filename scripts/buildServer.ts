@@ -7,8 +7,6 @@ buildSync({
   entryPoints: { main: 'server/src/main.ts', admin: 'server/src/admin/main.ts' },
   outdir: 'server/dist',
   outExtension: { '.js': '.mjs' },
-  // Given here because the root tsconfig extends Expo's, which a server-only install lacks.
-  tsconfigRaw: { compilerOptions: { baseUrl: '.', paths: { '@/*': ['./*'] } } },
   bundle: true,
   packages: 'external',
   platform: 'node',

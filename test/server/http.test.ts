@@ -1,9 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { request } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import type { AxiosInstance } from 'axios';
 import type { SessionApi } from '@/api/serverApi';
@@ -14,6 +12,7 @@ import {
   creationHeaders,
   photoOf,
   rawClient,
+  sendPartOfPiece,
   TUS,
   TUS_PIECE,
   uploadPhoto,
@@ -23,15 +22,17 @@ const webBuildDir = mkdtempSync(join(tmpdir(), 'gaugebook-web-'));
 let site: TestSite;
 let http: AxiosInstance;
 let session: SessionApi;
+let token: string;
 
 beforeAll(async () => {
   mkdirSync(join(webBuildDir, '_expo'));
   writeFileSync(join(webBuildDir, 'index.html'), '<title>Gaugebook</title>');
   writeFileSync(join(webBuildDir, '_expo', 'index-1a2b.js'), '');
   site = await startTestSite({ webBuildDir });
-  const { user } = await addOperator(site);
-  http = rawClient(site, user);
-  session = site.sessionOf(user);
+  const operator = await addOperator(site);
+  token = operator.token;
+  http = rawClient(site, operator.user);
+  session = site.api.session(token);
 });
 afterAll(async () => {
   await site.close();
@@ -142,19 +143,7 @@ test.each(['is cut', 'falls silent'])('an upload resumes after a piece that %s',
   const bytes = randomBytes(2000);
   const photo = photoOf(bytes.length);
   await session.beginUpload(photo);
-  const { Authorization } = http.defaults.headers;
-  const piece = request(`${site.url}/v1/uploads/${photo.remoteKey}`, {
-    method: 'PATCH',
-    agent: site.httpsAgent,
-    headers: {
-      ...TUS_PIECE,
-      Authorization: String(Authorization),
-      'Upload-Offset': 0,
-      'Content-Length': 2000,
-    },
-  });
-  piece.on('error', () => undefined).write(bytes.subarray(0, 500));
-  while (site.data.media.sizeOf(photo.remoteKey) !== 500) await setTimeout(10);
+  const piece = await sendPartOfPiece(site, token, photo, bytes.subarray(0, 500));
   if (fault === 'is cut') piece.destroy();
 
   expect(await session.uploadOffset(photo.remoteKey)).toBe(500);

@@ -7,8 +7,8 @@ import { createHttpApp } from '@/server/src/http/app';
 import { startTestSite } from '@/test/support/testSite';
 
 function routesOf(router: Router): string[] {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (!route) return 'stack' in handle ? routesOf(handle as Router) : [];
+  return router.stack.flatMap(({ route }) => {
+    if (!route) return [];
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     return route.stack.map(({ method }) => `${method.toUpperCase()} ${path}`);
   });

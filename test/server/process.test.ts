@@ -6,7 +6,7 @@ import { siteState } from '@/server/src/site/siteSql';
 import { createOf } from '@/test/support/siteControls';
 import { startTestSite, type TestSite } from '@/test/support/testSite';
 import { killServers, launchServer, startServer } from './support/builtServer';
-import { addOperator } from './support/http';
+import { addOperator, photoOf, sendPartOfPiece } from './support/http';
 
 let site: TestSite;
 beforeEach(async () => void (site = await startTestSite()));
@@ -87,4 +87,27 @@ test('SIGTERM lets a request in flight finish', async () => {
   const [response] = await once(sending, 'response');
   expect(await json(response)).toMatchObject({ results: [{ status: 200 }] });
   expect((await server.ended).code).toBe(0);
+});
+
+test('a phone that drops mid-upload leaves the server running, with no error logged', async () => {
+  const { token } = await addOperator(site);
+  const server = await startServer(site);
+  const session = server.api.session(token);
+  const photo = photoOf(2000);
+  await session.beginUpload(photo);
+
+  const piece = await sendPartOfPiece(
+    { ...site, url: server.url },
+    token,
+    photo,
+    Buffer.alloc(500),
+  );
+  piece.destroy();
+
+  expect(await session.uploadOffset(photo.remoteKey)).toBe(500);
+  server.signal('SIGTERM');
+  expect(await server.ended).toEqual({
+    code: 0,
+    output: expect.not.stringContaining('"level":50'),
+  });
 });

@@ -6,13 +6,13 @@ import type { OidcSettings } from '@/server/src/accounts/identityProvider';
 import type { SiteOnDisk } from '@/server/src/site/site';
 import { answerErrors, notFound } from './errors';
 import { logRequests } from './requestLog';
-import { downloadRoutes } from './routes/downloads';
-import { entryRoutes } from './routes/entries';
-import { mediaRoutes } from './routes/media';
-import { sessionRoutes } from './routes/sessions';
-import { singleSignOnRoutes } from './routes/singleSignOn';
-import { statusRoutes } from './routes/status';
-import { webBuildRoutes } from './routes/webBuild';
+import { addDownloadRoutes } from './routes/downloads';
+import { addEntryRoutes } from './routes/entries';
+import { addMediaRoutes } from './routes/media';
+import { addSessionRoutes } from './routes/sessions';
+import { addSingleSignOnRoutes } from './routes/singleSignOn';
+import { addStatusRoutes } from './routes/status';
+import { addWebBuildRoutes } from './routes/webBuild';
 import { signedIn } from './signedIn';
 
 export interface HttpOptions {
@@ -52,16 +52,16 @@ export function createHttpApp(site: SiteOnDisk, options: HttpOptions): Express {
     compression(),
   );
 
-  app.use(
-    statusRoutes(site, { sso: oidc !== undefined }),
-    sessionRoutes(site),
-    singleSignOnRoutes(site, logger, oidc),
-  );
+  addStatusRoutes(app, site, { sso: oidc !== undefined });
+  addSessionRoutes(app, site);
+  addSingleSignOnRoutes(app, site, logger, oidc);
 
   app.use('/v1', signedIn(site));
-  app.use(entryRoutes(site), downloadRoutes(site), mediaRoutes(site, logger));
+  addEntryRoutes(app, site);
+  addDownloadRoutes(app, site);
+  addMediaRoutes(app, site, logger);
   app.use('/v1', notFound);
 
-  if (webBuildDir) app.use(webBuildRoutes(webBuildDir));
+  if (webBuildDir) addWebBuildRoutes(app, webBuildDir);
   return app.use(fallback, answerErrors(logger));
 }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:https';
+import { setTimeout } from 'node:timers/promises';
 import { create } from 'axios';
 import type { SessionApi } from '@/api/serverApi';
 import type { MediaItem } from '@/models/values';
@@ -50,4 +52,26 @@ export async function uploadPhoto(session: SessionApi, bytes: Uint8Array) {
   await session.beginUpload(photo);
   await session.uploadPiece(photo.remoteKey, 0, bytes);
   return photo;
+}
+
+/** Promises the whole file, sends only `part`, and gives the open request once that is stored. */
+export async function sendPartOfPiece(
+  site: TestSite,
+  token: string,
+  file: MediaItem,
+  part: Buffer,
+) {
+  const piece = request(`${site.url}/v1/uploads/${file.remoteKey}`, {
+    method: 'PATCH',
+    agent: site.httpsAgent,
+    headers: {
+      ...TUS_PIECE,
+      Authorization: `Bearer ${token}`,
+      'Upload-Offset': 0,
+      'Content-Length': file.sizeBytes,
+    },
+  });
+  piece.on('error', () => undefined).write(part);
+  while (site.data.media.sizeOf(file.remoteKey) !== part.length) await setTimeout(10);
+  return piece;
 }

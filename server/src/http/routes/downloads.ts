@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { type IRouter } from 'express';
 import { configFor } from '@/server/src/applications/config';
 import { assetPageFor } from '@/server/src/assets/assets';
 import { changesFor, olderEntriesFor } from '@/server/src/entries/changes';
@@ -6,8 +6,8 @@ import { assetPageQuery, entryPageQuery } from '@/server/src/http/pageQuery';
 import { parseRequest } from '@/server/src/refusal';
 import type { Site } from '@/server/src/site/site';
 
-export function downloadRoutes(site: Site): Router {
-  return Router()
+export function addDownloadRoutes(app: IRouter, site: Site): void {
+  app
     .get('/v1/config', (_request, response) => {
       response.json(configFor(site, response.locals.user));
     })

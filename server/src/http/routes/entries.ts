@@ -1,4 +1,4 @@
-import { json, Router } from 'express';
+import { type IRouter, json } from 'express';
 import { LIMITS, transitionRequestSchema } from '@/models/protocol';
 import { applyBatch } from '@/server/src/entries/batch';
 import { historyOf } from '@/server/src/entries/history';
@@ -8,9 +8,9 @@ import { parseRequest } from '@/server/src/refusal';
 import { createGroupCommit } from '@/server/src/site/groupCommit';
 import type { Site } from '@/server/src/site/site';
 
-export function entryRoutes(site: Site): Router {
+export function addEntryRoutes(app: IRouter, site: Site): void {
   const commit = createGroupCommit(site);
-  return Router()
+  app
     .post('/v1/entries', json({ limit: LIMITS.bodyBytes }), async (request, response) => {
       await requireLicence(site);
       response.json(await commit(() => applyBatch(site, response.locals.user, request.body)));

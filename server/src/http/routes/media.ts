@@ -1,17 +1,17 @@
-import { type RequestHandler, Router } from 'express';
+import { type IRouter, type RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { createTusServer } from '@/server/src/http/tusServer';
 import { requireLicence } from '@/server/src/licence/licence';
 import { requireViewableMedia } from '@/server/src/media/attachments';
 import type { SiteOnDisk } from '@/server/src/site/site';
 
-export function mediaRoutes(site: SiteOnDisk, logger: Logger): Router {
+export function addMediaRoutes(app: IRouter, site: SiteOnDisk, logger: Logger): void {
   const tus = createTusServer(site, logger);
   const upload: RequestHandler = async (request, response) => {
     await requireLicence(site);
     await tus.handle(request, response);
   };
-  return Router()
+  app
     .post('/v1/uploads', upload)
     .patch('/v1/uploads/:key', upload)
     .head('/v1/uploads/:key', (request, response) => tus.handle(request, response))

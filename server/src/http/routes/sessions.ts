@@ -1,4 +1,4 @@
-import { json, Router } from 'express';
+import { type IRouter, json } from 'express';
 import { credentialsSchema } from '@/models/protocol';
 import { endSession, signIn } from '@/server/src/accounts/sessions';
 import { bearerToken, signedIn } from '@/server/src/http/signedIn';
@@ -7,8 +7,8 @@ import { requireLicence } from '@/server/src/licence/licence';
 import { parseRequest } from '@/server/src/refusal';
 import type { Site } from '@/server/src/site/site';
 
-export function sessionRoutes(site: Site): Router {
-  return Router()
+export function addSessionRoutes(app: IRouter, site: Site): void {
+  app
     .post('/v1/sessions', json(), ...signInLimits(site), async (request, response) => {
       await requireLicence(site);
       response.json(await signIn(site, parseRequest(credentialsSchema, request.body)));

@@ -1,5 +1,5 @@
 import { relative } from 'node:path';
-import { Router, static as serveFiles } from 'express';
+import { type IRouter, static as serveFiles } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 
 // Files in these folders have their content's hash in their names.
@@ -21,8 +21,8 @@ const WEB_APP_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-export function webBuildRoutes(folder: string): Router {
-  return Router().use(
+export function addWebBuildRoutes(app: IRouter, folder: string): void {
+  app.use(
     '/app',
     contentSecurityPolicy({ useDefaults: false, directives: WEB_APP_POLICY }),
     serveFiles(folder, {
