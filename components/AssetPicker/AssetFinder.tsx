@@ -61,6 +61,7 @@ export function AssetFinder({
     <Screen>
       <Header
         overlapped
+        pinned
         title={title}
         subtitle={count === undefined ? 'On this phone' : `${formatCount(count)} on this phone`}
         onClose={onClose}

@@ -13,7 +13,7 @@ export function ScanPanel({ onCode }: { onCode(code: string): void }): ReactNode
     <ScreenScroll contentContainerStyle={styles.panel}>
       <BarcodeView torch={torch} onCode={onCode} />
       <Text variant="small" color="secondary" centred>
-        Point the camera at the QR code or barcode on the tag.
+        Point at the tag’s QR code or barcode.
       </Text>
       <Chip
         role="checkbox"

@@ -12,6 +12,8 @@ import { assetOf } from '@/models/form';
 
 import { useOpenForm } from './FormContext';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface RoundWalk {
   /** Such as "stop 23 of 60". */
   stopLabel(): Promise<string | undefined>;
@@ -45,7 +47,7 @@ export function useRound(): RoundWalk | null {
       async stopLabel() {
         const { stops } = await readProgress();
         const stop = stops.find(isHere);
-        return stop && `stop ${stop.position} of ${stops.length}`;
+        return stop && ['stop', stop.position, 'of', stops.length].join(NO_BREAK_SPACE);
       },
       async moveOn() {
         const stop = nextStop(await readProgress(), assetId);

@@ -163,6 +163,33 @@ test('a follow-up shows with its answer, and once hidden is neither required nor
   });
 });
 
+test('an optional button answer is taken back by a later tap, and not by a double tap', async ({
+  site,
+  phone,
+}) => {
+  const form = await defineForm(site, [
+    {
+      key: 'seal',
+      label: 'Seal',
+      type: 'choice',
+      display: 'buttons',
+      options: ['Dry', 'Wet'],
+      default: 'Dry',
+    },
+  ]);
+  await form.openList(phone);
+  await phone.tap('New entry');
+  await phone.role('radio', 'Dry').click();
+  await expect(phone.role('radio', 'Dry')).not.toBeChecked();
+  await phone.role('radio', 'Wet').evaluate(async (button: HTMLElement) => {
+    button.click();
+    await Promise.resolve();
+    button.click();
+  });
+  await save(phone);
+  await form.expectOnServer({ seal: 'Wet' });
+});
+
 test('a failed Save scrolls to the first error of 300 fields', async ({ site, phone }) => {
   const form = await defineForm(
     site,

@@ -46,7 +46,7 @@ export function AssetField({ field, value, error, readOnly, onChange }: FieldPro
           readOnly={readOnly}
           icon={chosen || readOnly ? undefined : 'search'}
           text={chosen?.code}
-          detail={details.filter(Boolean).join(' · ')}
+          detail={[...new Set(details)].filter(Boolean).join(' · ')}
           placeholder="Choose an asset"
           onPress={() => setPicking('search')}
           onClear={round ? undefined : () => onChange(undefined)}

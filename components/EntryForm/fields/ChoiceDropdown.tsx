@@ -42,6 +42,7 @@ export function ChoiceDropdown({
   const dropdown = useRef<IDropdownRef>(null);
   const [typed, setTyped] = useState('');
   const kind = KINDS[field.multiple ? 'multiple' : 'single'];
+  const searchable = options.length > MOST_WITHOUT_SEARCH;
   const wanted = compactCode(typed);
   const matching = wanted
     ? options.filter((option) => compactCode(option).includes(wanted))
@@ -80,7 +81,8 @@ export function ChoiceDropdown({
       backgroundColor={colors.scrim}
       placeholderStyle={styles.hidden}
       selectedTextStyle={styles.hidden}
-      containerStyle={styles.panel}
+      // At full height, the matches of a search stay above the keyboard.
+      containerStyle={[styles.panel, searchable && styles.grow]}
       flatListProps={{
         role: kind.group,
         accessibilityLabel: field.label,
@@ -120,7 +122,7 @@ export function ChoiceDropdown({
               onPress={() => dropdown.current?.close()}
             />
           </View>
-          {options.length > MOST_WITHOUT_SEARCH && (
+          {searchable && (
             <SearchField label="Search options" value={typed} onChangeText={setTyped} />
           )}
         </View>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { isEmpty } from '@/models/values';
 import { SPACE } from '@/styles/layout';
 
 import { useOpenForm } from '../FormContext';
+import { useSettled } from '../useSettled';
 import { ChoiceDropdown } from './ChoiceDropdown';
-import { PickerBox } from './PickerBox';
+import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
 
 function optionsIn(value: unknown): string[] {
@@ -18,21 +18,26 @@ function optionsIn(value: unknown): string[] {
 }
 
 export function ChoiceField(props: FieldProps): ReactNode {
-  const { field, value, error, readOnly, onChange } = props;
+  const { field, value, readOnly, onChange } = props;
   const { editor } = useOpenForm();
   const chosen = optionsIn(value);
   // A retired option stays on offer in the entry that uses it.
   const options = [...new Set([...(field.options ?? []), ...optionsIn(editor.values[field.key])])];
 
+  // Tapping the chosen button takes an optional answer back, which a double tap must not do.
+  const settled = useSettled(value, value) === value;
+  const buttons = field.display === 'buttons';
+  const mayClear = buttons && settled && !field.required;
+
   function toggle(option: string): void {
     const wasChosen = chosen.includes(option);
     if (field.multiple)
       onChange(options.filter((other) => (other === option ? !wasChosen : chosen.includes(other))));
-    else onChange(option);
+    else onChange(wasChosen && mayClear ? undefined : option);
   }
 
-  if (readOnly) return <PickerBox readOnly field={field} error={error} text={chosen.join(', ')} />;
-  if (field.display !== 'buttons')
+  if (readOnly) return <LockedValue field={field} value={value} />;
+  if (!buttons)
     return <ChoiceDropdown {...props} options={options} chosen={chosen} onOption={toggle} />;
   return (
     <View
@@ -52,15 +57,6 @@ export function ChoiceField(props: FieldProps): ReactNode {
           style={styles.button}
         />
       ))}
-      {!field.required && !field.multiple && (
-        <IconButton
-          variant="box"
-          icon="x"
-          label={`Clear ${field.label}`}
-          disabled={chosen.length === 0}
-          onPress={() => onChange(undefined)}
-        />
-      )}
     </View>
   );
 }

@@ -15,18 +15,17 @@ import { CapturePreview } from '../media/CapturePreview';
 import { KINDS, TILE_SIZE } from '../media/kinds';
 import { MediaTile } from '../media/MediaTile';
 import { useCapture } from '../media/useCapture';
-import { PickerBox } from './PickerBox';
+import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
 
 export function MediaField(props: FieldProps): ReactNode {
-  const { field, value, error, readOnly, onChange } = props;
+  const { field, value, readOnly, onChange } = props;
   const styles = useStyles();
   const { entryId } = useOpenForm().editor;
   const camera = useCapture(props);
   const items = mediaIn({ value });
 
-  if (readOnly && items.length === 0)
-    return <PickerBox readOnly field={field} error={error} text={undefined} />;
+  if (readOnly && items.length === 0) return <LockedValue field={field} value={value} />;
   return (
     <>
       <View role="group" aria-label={field.label} style={styles.tiles}>

@@ -41,6 +41,7 @@ export function PickerBox({
   const { colors } = useTheme();
   const input = useInputStyles();
   const styles = useStyles();
+  const clear = text && !field.required ? onClear : undefined;
   const content = (
     <>
       {busy ? (
@@ -55,7 +56,7 @@ export function PickerBox({
           <Text color="secondary">{readOnly ? 'Empty' : placeholder}</Text>
         )}
         {!!detail && (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" numberOfLines={4}>
             {detail}
           </Text>
         )}
@@ -79,14 +80,12 @@ export function PickerBox({
         aria-busy={busy}
         accessibilityHint={error ?? field.hint}
         onPress={() => onPress?.()}
-        style={styles.content}
+        style={[styles.content, clear && styles.beforeClear]}
       >
         {content}
-        {chevron && <Icon name="chevron-down" color="secondary" />}
+        {chevron && !clear && <Icon name="chevron-down" color="secondary" />}
       </Touchable>
-      {!!text && !field.required && onClear && (
-        <IconButton icon="x" label={`Clear ${field.label}`} onPress={onClear} />
-      )}
+      {clear && <IconButton icon="x" label={`Clear ${field.label}`} onPress={clear} />}
     </View>
   );
 }
@@ -101,6 +100,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm - 1,
   },
+  beforeClear: { paddingEnd: 0 },
   words: { flex: 1 },
   invalid: { borderColor: colors.danger },
 }));

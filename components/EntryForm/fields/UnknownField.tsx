@@ -1,28 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { describeValue } from '@/models/form';
 import { mediaIn } from '@/models/media';
-import { LOCAL_DECIMAL_MARK } from '@/models/numbers';
 
 import { MediaField } from './MediaField';
-import { PickerBox } from './PickerBox';
+import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
 
 /** A type from a newer server, or the value of a field that the form no longer has. */
 export function UnknownField(props: FieldProps): ReactNode {
-  const { field, value, error } = props;
+  const { field, value } = props;
   return (
     <>
       {mediaIn({ value }).length > 0 ? (
         <MediaField {...props} readOnly />
       ) : (
-        <PickerBox
-          readOnly
-          field={field}
-          error={error}
-          text={describeValue(field, value, LOCAL_DECIMAL_MARK)}
-        />
+        <LockedValue field={field} value={value} />
       )}
       <Text variant="caption" color="secondary">
         {field.type === 'removed'
