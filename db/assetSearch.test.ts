@@ -17,6 +17,7 @@ beforeAll(async () => {
     row('10-P-1042A', 'Boiler feed pump', 'Utilities'),
     row('20-P-2000', 'Boiler feed pump', 'Crude unit'),
     row('20-P-2001', 'Boiler feed pump', 'Crude unit', false),
+    row('30-E-1024A', 'Preheater'),
     row('DZ-1', 'Naâma', 'Algeria'),
     row('RU-1', 'Питательный насос'),
     row('K-7', 'Air compressor'),

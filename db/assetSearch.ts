@@ -41,10 +41,17 @@ function holdingEveryTerm(sql: Sql, terms: Term[], key: string): Promise<Asset[]
   return selectAssets(sql, `JOIN (${shortlist}) USING (place) ${BEST_FIRST}`, params);
 }
 
-async function nearMisses(sql: Sql, terms: Term[], key: string): Promise<Asset[]> {
-  const doubted = await doubtingKnownWords(sql, terms);
-  const byWords = doubted ? await holdingEveryTerm(sql, doubted, key) : [];
-  return [...byWords, ...(await codesWhere(sql, IN_LIST, JSON.stringify(oneSlipAway(key))))];
+/** What holds the query's words, then the codes one slip away unless a code holds it as typed. */
+async function matchesFor(sql: Sql, query: string, key: string): Promise<Asset[]> {
+  const terms = await termsOf(sql, query);
+  const asTyped = await holdingEveryTerm(sql, terms, key);
+  if (asTyped[0] && compactCode(asTyped[0].code).includes(key)) return asTyped;
+
+  const doubted = asTyped.length === 0 && (await doubtingKnownWords(sql, terms));
+  const byWords = doubted ? await holdingEveryTerm(sql, doubted, key) : asTyped;
+  // The short pieces of a mistyped code turn up by chance in other assets; spaced words seldom do.
+  if (byWords.length > 0 && query.includes(' ')) return byWords;
+  return [...(await codesWhere(sql, IN_LIST, JSON.stringify(oneSlipAway(key)))), ...byWords];
 }
 
 /** The active assets that best match, codes first. With nothing typed, the first by code. */
@@ -57,13 +64,7 @@ export async function searchAssets(sql: Sql, typed: string): Promise<Asset[]> {
   const exact = byCode.filter(({ code }) => code === query);
   if (!key) return exact;
 
-  let byText: Asset[] = [];
-  if (byCode.length < SHORTLIST) {
-    const terms = await termsOf(sql, query);
-    byText = await holdingEveryTerm(sql, terms, key);
-    if (byCode.length + byText.length === 0) byText = await nearMisses(sql, terms, key);
-  }
-
+  const byText = byCode.length < SHORTLIST ? await matchesFor(sql, query, key) : [];
   const inOrder = [
     ...exact,
     ...byCode.filter(({ code }) => code.toLowerCase() === query.toLowerCase()),
