@@ -13,6 +13,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|uuid/))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
 });
