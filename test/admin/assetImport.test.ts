@@ -37,6 +37,7 @@ describe('a CSV file', () => {
     ['as it is', CLEAN],
     ['with semicolons and a mark', `\ufeffsep=;\n${CLEAN.replaceAll(',', ';')}`],
     ['with tabs and CRLF', CLEAN.replaceAll(',', '\t').replaceAll('\n', '\r\n')],
+    ['with padded quotes', `"code" , "name" , "area" , "parent" , "active"\n${BODY}`],
     ['under titles and empty rows', `Equipment\nArea:,North\n\n,,,,\n${CLEAN}`],
     ['with usual headings', `EQUIPMENT NO.,Description, Location ,Parent tag,In service?\n${BODY}`],
     ['with other words for yes and no', CLEAN.replace(',no', ',FALSE').replace(',yes', ', Y ')],
@@ -64,6 +65,7 @@ describe('a CSV file', () => {
     ['row 2 cannot be read', 'code,name\nP-1,"Pump\nP-2,"Fan"\nP-3,Drum'],
     ['has been rounded', 'code,name\n1.23457E+11,Pump'],
     ['longer than 100 characters', `code\n${'P'.repeat(101)}`],
+    ['a row that is longer', ','.repeat(300_000)],
     ['no assets to import', 'code,name\n'],
   ])('is refused with: %s', async (message, text) => {
     expect(await desk.refused(csv(text))).toContain(message);

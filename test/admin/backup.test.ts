@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, statSync, truncateSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, renameSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { ServerEntry } from '@/models/protocol';
@@ -73,6 +73,14 @@ test('backup replaces only its own earlier backup, and only when asked', async (
 
   await other.addUser('Fitter', []);
   expect(await other.refused(['backup', desk.path('copy'), '--update'])).toContain('another site');
+});
+
+test('a backup that was cut short cannot be restored, and --update finishes it', async () => {
+  await desk.ok('backup copy');
+  renameSync(desk.path('copy/gaugebook.db'), desk.path('copy/gaugebook.db.partial'));
+  expect(await other.refused(['restore', desk.path('copy')])).toContain('not a finished backup');
+  await desk.ok('backup copy --update');
+  expect(await other.ok(['restore', desk.path('copy')])).toContain('1 entry and 1 media file');
 });
 
 test.each<[string, (database: string) => void]>([

@@ -92,6 +92,7 @@ test('names the file, line and field of every fault at once', async () => {
 
 test.each<[string, string | Buffer]>([
   ['log.yaml:2: This cannot be read', 'id: log\nid: other'],
+  ['log.yaml:2: Put text that starts with *', 'id: log\nname: *Urgent'],
   ['its own file', 'id: log\n---\nid: other'],
   ['is not UTF-8', Buffer.from('name: Chaudière', 'latin1')],
   ['larger than the limit', '#'.repeat(2 ** 20 + 1)],

@@ -40,10 +40,10 @@ async function csvTable(file: string, options: ReadOptions): Promise<Table> {
   const { encoding = 'UTF-8' } = options;
   const tables = await Promise.all(
     DELIMITERS.map(async (delimiter) => {
-      // Under a wrong delimiter, a sound file's quotes may not pair up.
-      const trial = csvRows(file, encoding, { delimiter, skip_records_with_error: true });
+      const trial = csvRows(file, encoding, { delimiter, isTrial: true });
       const header = await findHeader(trial, options);
-      return { header, rows: csvRows(file, encoding, { delimiter }), padsNumbers: false };
+      const rows = csvRows(file, encoding, { delimiter, width: header.headings.length });
+      return { header, rows, padsNumbers: false };
     }),
   );
   return tables.reduce((best, table) => (table.header.score > best.header.score ? table : best));

@@ -1,6 +1,6 @@
 import { createReadStream, readFileSync } from 'node:fs';
 import { pipeline } from 'node:stream';
-import { CsvError, type Options, parse } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 import { Problem } from '@/models/problem';
 
 /** Text, but for what a workbook holds as a number, a date or a tick. Null where empty. */
@@ -15,6 +15,14 @@ export interface Workbook {
   padsNumbers: boolean;
 }
 
+interface CsvLayout {
+  delimiter: string;
+  /** The number of cells in most rows, where that is known. */
+  width?: number;
+  /** Forgives quotes, which a wrong delimiter may leave unpaired. */
+  isTrial?: boolean;
+}
+
 const LONGEST_ROW = 100_000;
 
 async function* textOf(file: string, encoding: string): AsyncGenerator<string> {
@@ -24,9 +32,13 @@ async function* textOf(file: string, encoding: string): AsyncGenerator<string> {
   );
   const decoder = new TextDecoder(encoding, { fatal: true });
   try {
-    for await (const bytes of createReadStream(file)) {
+    for await (const bytes of createReadStream(file, { highWaterMark: LONGEST_ROW })) {
       const text = decoder.decode(bytes, { stream: true });
       if (text.includes('\0')) throw notText;
+      // The parser's own limit does not count delimiters.
+      if (bytes.length === LONGEST_ROW && !/[\r\n]/.test(text)) {
+        throw new Problem(`${file} has a row that is longer than ${LONGEST_ROW} characters.`);
+      }
       yield text;
     }
     yield decoder.decode();
@@ -39,10 +51,18 @@ async function* textOf(file: string, encoding: string): AsyncGenerator<string> {
 export async function* csvRows(
   file: string,
   encoding: string,
-  dialect: Pick<Options, 'delimiter' | 'skip_records_with_error'>,
+  { delimiter, width = 1, isTrial = false }: CsvLayout,
 ): AsyncGenerator<Cell[]> {
+  // The parser is several times slower on rows that are not as wide as its first, which may be
+  // a title. So it is given an empty row of the usual width first, and told to drop it.
+  async function* primedText(): AsyncGenerator<string> {
+    yield `${Array(width).fill('""').join(delimiter)}\n`;
+    yield* textOf(file, encoding);
+  }
   const parser = parse({
-    ...dialect,
+    from: 2,
+    delimiter,
+    skip_records_with_error: isTrial,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     // An inch mark, as in 6" valve, is not a quote.
@@ -52,11 +72,11 @@ export async function* csvRows(
   });
   try {
     // A failure on either side reaches the reader through the parser.
-    yield* pipeline(textOf(file, encoding), parser, () => undefined);
+    yield* pipeline(primedText(), parser, () => undefined);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new Problem(
-      `${file}: row ${parser.info.records + 1} cannot be read`,
+      `${file}: row ${parser.info.records} cannot be read`,
       `A quotation mark in it is out of place or not closed, or the row is longer than ${LONGEST_ROW} characters.`,
     );
   }

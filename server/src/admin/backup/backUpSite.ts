@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { Problem } from '@/models/problem';
-import type { SiteOnDisk } from '@/server/src/site/site';
+import { type SiteOnDisk, sitePaths } from '@/server/src/site/site';
 import { instanceIdIn } from '../sql/backupSql';
 import type { Progress } from '../terminal';
-import { copySite, type SiteCopy } from './copySite';
+import { copySite, partialDatabase, type SiteCopy } from './copySite';
 import { readBackup } from './readBackup';
 
 interface BackupOptions {
@@ -22,6 +22,9 @@ function checkReplaceable(site: SiteOnDisk, folder: string, { update }: BackupOp
       'Choose a new folder, or add --update to replace an earlier backup there.',
     );
   }
+  const wasCutShort =
+    existsSync(partialDatabase(folder)) && !existsSync(sitePaths(folder).database);
+  if (wasCutShort) return;
   if (readBackup(folder, ({ db }) => instanceIdIn(db)) !== instanceIdIn(site.db)) {
     throw new Problem(`${folder} is the backup of another site`, 'Choose a new folder.');
   }

@@ -22,6 +22,10 @@ export interface SiteCopy {
   media: MediaCopy;
 }
 
+export function partialDatabase(folder: string): string {
+  return `${sitePaths(folder).database}.partial`;
+}
+
 function fillSnapshot(file: string, from: string, to: string, progress?: Progress): SiteCopy {
   const snapshot = new Sqlite(file);
   try {
@@ -36,7 +40,7 @@ function fillSnapshot(file: string, from: string, to: string, progress?: Progres
 /** The database gets its name last, so a copy that was cut short is never taken for a whole one. */
 export function copySite(source: SiteFiles, folder: string, progress?: Progress): SiteCopy {
   const { database, mediaDir } = sitePaths(folder);
-  const partial = `${database}.partial`;
+  const partial = partialDatabase(folder);
   const newFolder = mkdirSync(mediaDir, { recursive: true, mode: 0o700 });
   try {
     // It holds password hashes, so it is private from its first byte.

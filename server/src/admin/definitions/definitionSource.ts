@@ -55,8 +55,12 @@ export function openDefinitionSource(file: string): DefinitionSource {
       error.code === 'MULTIPLE_DOCS' ? 'Keep each application in its own file' : error.message;
     throw new Problem(`${place(error.pos[0])}: This cannot be read as YAML or JSON`, `${cause}.`);
   }
-  // A property with no value is the same as none.
   visit(document, {
+    Alias(_, alias) {
+      if (alias.resolve(document)) return;
+      throw new Problem(`${place(alias.range?.[0] ?? 0)}: Put text that starts with * in quotes.`);
+    },
+    // A property with no value is the same as none.
     Pair: (_, { value }) => (isScalar(value) && value.value === null ? visit.REMOVE : undefined),
   });
 
