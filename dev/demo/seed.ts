@@ -8,6 +8,7 @@ import type { AssetValue, Values } from '@/models/values';
 import { addUser, requireUser } from '@/server/src/accounts/users';
 import { importAssets } from '@/server/src/admin/assets/importAssets';
 import { applyDefinitionFile } from '@/server/src/admin/definitions/applyDefinition';
+import { findAsset } from '@/server/src/admin/sql/assetsSql';
 import { requireApplication } from '@/server/src/applications/applications';
 import { setGrant } from '@/server/src/applications/grants';
 import { applyBatch } from '@/server/src/entries/batch';
@@ -25,17 +26,15 @@ export const EXAMPLES_DIR = join(__dirname, '../../docs/examples');
 
 /** An asset as an entry holds it. */
 export function assetValueOf(site: Site, code: string): AssetValue {
-  const asset = site
-    .sql<AssetValue>('SELECT CAST(id AS TEXT) AS id, code, name FROM assets WHERE code = ?')
-    .get(code);
+  const asset = findAsset(site, code);
   if (!asset) throw new Error(`No asset has the code ${code}`);
-  return asset;
+  return { id: String(asset.id), code, name: asset.name };
 }
 
 function storiesOf(applications: Application[], now: number): Story[] {
   const rounds = applications.flatMap((application) => application.rounds);
   return [
-    ...rounds.flatMap((round) => roundStories(round, now)),
+    ...roundStories(rounds, now),
     ...rounds.slice(0, 1).flatMap((round) => shiftLogStories(round, now)),
     ...inspectionStories(now),
     ...workRequestStories(now),

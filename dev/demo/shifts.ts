@@ -6,6 +6,7 @@ import type { Values } from '@/models/values';
 import { chance, type Story } from './story';
 
 const HISTORY = 14 * DAY;
+const SHIFT_HOURS = 12;
 const TIME_PER_STOP = 2 * MINUTE;
 const DONE_SO_FAR = 0.39;
 
@@ -37,8 +38,11 @@ function periodsOf(round: Round, now: number): Period[] {
   return periods;
 }
 
-function operatorOf(round: Round, { start }: Period): 'day' | 'night' {
-  return currentPeriod({ ...round, everyHours: 24 }, start).start === start ? 'day' : 'night';
+/** The day shift starts when the round's day does. */
+function operatorAt(round: Round, time: number): 'day' | 'night' {
+  return time < currentPeriod({ ...round, everyHours: 24 }, time).start + SHIFT_HOURS * HOUR
+    ? 'day'
+    : 'night';
 }
 
 function readings(code: string, at: number, now: number): Values {
@@ -61,34 +65,31 @@ function readings(code: string, at: number, now: number): Values {
   };
 }
 
-/** A round walked in every period, and partly walked in the current one. */
-export function roundStories(round: Round, now: number): Story[] {
-  return periodsOf(round, now).flatMap((period) => {
-    const stops = round.assets.slice(
-      0,
-      period.end > now ? Math.round(round.assets.length * DONE_SO_FAR) : undefined,
-    );
-    const finish = period.end > now ? now : period.start + 3 * HOUR;
-    const pace = Math.min(TIME_PER_STOP, (finish - period.start) / stops.length);
-    return stops.map((assetCode, index) => {
-      const at = Math.ceil(finish - (stops.length - index) * pace);
-      return {
-        at,
-        by: operatorOf(round, period),
-        applicationId: 'pump-round',
-        assetCode,
-        values: readings(assetCode, at, now),
-      };
-    });
-  });
+/** The rounds, walked one after another in every period, and partly walked in the current one. */
+export function roundStories(rounds: Round[], now: number): Story[] {
+  return rounds.flatMap((round, position) =>
+    periodsOf(round, now).flatMap(({ start, end }) => {
+      const walked = ({ assets }: Round): string[] =>
+        end > now ? assets.slice(0, Math.round(assets.length * DONE_SO_FAR)) : assets;
+      const finish = end > now ? now : start + 3 * HOUR;
+      const pace = Math.min(TIME_PER_STOP, (finish - start) / rounds.flatMap(walked).length);
+      const stopsLeft = rounds.slice(position).flatMap(walked).length;
+      const by = operatorAt(round, finish);
+      return walked(round).map((assetCode, index) => {
+        const at = Math.ceil(finish - (stopsLeft - index) * pace);
+        const values = readings(assetCode, at, now);
+        return { at, by, applicationId: 'pump-round', assetCode, values };
+      });
+    }),
+  );
 }
 
-/** A log at the end of each twelve-hour shift, on the clock that the round keeps. */
+/** A log at the end of each shift, on the clock that the round keeps. */
 export function shiftLogStories(round: Round, now: number): Story[] {
-  return periodsOf({ ...round, everyHours: 12 }, now)
+  return periodsOf({ ...round, everyHours: SHIFT_HOURS }, now)
     .slice(0, -1)
     .map((period, index) => {
-      const by = operatorOf(round, period);
+      const by = operatorAt(round, period.start);
       const [summary, notes] = HANDOVERS[index % HANDOVERS.length] ?? [];
       return {
         at: period.end - Math.round(10 + 15 * chance(period.end)) * MINUTE,

@@ -50,12 +50,12 @@ export class Phone {
       ],
     });
     this.watchdog.watch(this.context);
-    this.page = await this.openTab();
+    this.page = await this.openTab(this.context.pages()[0]);
     return this;
   }
 
-  async openTab() {
-    const page = await this.context.newPage();
+  async openTab(blankTab?: Page) {
+    const page = blankTab ?? (await this.context.newPage());
     await page.goto(`${this.site.url}/app/`);
     return page;
   }
