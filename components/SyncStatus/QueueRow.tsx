@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   words: { flex: 1, gap: SPACE.xs },
-  origin: { flexShrink: 1 },
+  origin: { flexShrink: 1, alignSelf: 'center' },
 });
