@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -17,7 +18,7 @@ import { Root } from './Root';
 export function createApp(platform: Omit<Phone, 'stores'>): ComponentType {
   void preventAutoHideAsync();
   // Off by default in a browser, where the keyboard could then reach the tabs that are out of sight.
-  enableScreens();
+  if (Platform.OS === 'web') enableScreens();
   const gaugebook = createGaugebook({ ...platform, stores: createStores() });
   const launch = createLaunch(gaugebook);
   void launch.attempt();

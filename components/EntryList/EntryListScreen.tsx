@@ -39,9 +39,11 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
     [applicationId],
   );
   const entries = usePagedQuery((sql, limit) => listEntries(sql, selection, limit), [selection]);
-  const count = useQuery((sql) => countEntries(sql, selection), [selection], {
+  const counted = useQuery((sql) => countEntries(sql, selection), [selection], {
     keepPrevious: true,
-  }).data;
+  });
+  // A zero left from the last search would say that the list is empty.
+  const count = counted.loading && counted.data === 0 ? undefined : counted.data;
 
   const grant = permitted.data?.permission;
   const application = grant?.canView ? permitted.data?.application : undefined;

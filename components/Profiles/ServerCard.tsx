@@ -40,9 +40,7 @@ export function ServerCard({ profile: { assetDbDownloadedAt } }: { profile: Prof
           <Text variant="small" color="secondary">
             {name}
           </Text>
-          <Text variant="label" style={styles.value}>
-            {value ?? '–'}
-          </Text>
+          <Text variant="label">{value ?? '–'}</Text>
         </View>
       ))}
       <ChangeServerButton variant="soft" />
@@ -58,5 +56,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.lg,
   },
-  value: { maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useSettled } from '@/components/EntryForm/useSettled';
 import { Button } from '@/components/ui/Button';
 import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -38,6 +39,8 @@ export function SignOutSheet({ profile, onClose }: Props): ReactNode {
   const gaugebook = useGaugebook();
   const unsent = useSyncOf(profile.id, (sync) => sync.unsent);
   const atStake = describeUnsent(unsent);
+  // The second half of a double tap must not discard what the warning has only just named.
+  const warned = useSettled(atStake, '') === atStake;
   const signOut = useAction((discard: boolean) =>
     gaugebook.accounts.signOut(profile.id, { discard }),
   );
@@ -67,6 +70,7 @@ export function SignOutSheet({ profile, onClose }: Props): ReactNode {
         label={atStake ? 'Discard and sign out' : 'Sign out'}
         variant={atStake ? 'dangerOutline' : 'primary'}
         busy={signOut.busy}
+        disabled={!warned}
         onPress={() => signOut.run(atStake !== '')}
       />
       <Button label="Cancel" variant="outline" onPress={onClose} />

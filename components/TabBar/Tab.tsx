@@ -59,7 +59,7 @@ export function Tab({ label, icon, count, selected, onPress }: Props): ReactNode
 }
 
 const useStyles = themedStyles((colors) => ({
-  tab: { flex: 1, justifyContent: 'center', borderRadius: RADIUS.tabBar },
+  tab: { flexGrow: 1, minWidth: '30%', justifyContent: 'center', borderRadius: RADIUS.tabBar },
   content: { alignItems: 'center', gap: SPACE.xs },
   badge: {
     position: 'absolute',

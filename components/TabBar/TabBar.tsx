@@ -67,5 +67,10 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  tabs: { minHeight: SIZE.tabBar, flexDirection: 'row', backgroundColor: colors.tabBar },
+  tabs: {
+    minHeight: SIZE.tabBar,
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: colors.tabBar,
+  },
 }));

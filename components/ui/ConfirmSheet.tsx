@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useSettled } from '@/components/EntryForm/useSettled';
+
 import { Button } from './Button';
 import { ProblemNotice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
@@ -24,6 +26,8 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: Props): ReactNode {
+  // The second half of a double tap must not land on a button that destroys work.
+  const justOpened = useSettled(false, true);
   const confirm = useAction(async () => {
     await onConfirm();
     sheet.onClose();
@@ -39,6 +43,7 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
         busy={confirm.busy}
+        disabled={destructive && justOpened}
         onPress={confirm.run}
       />
       <Button label={cancelLabel} variant="outline" onPress={sheet.onClose} />

@@ -1,5 +1,5 @@
 import { use, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { ScrollOffsetContext } from './Screen';
 import { Text } from './Text';
 
 const LONG_TITLE = 16;
+const NARROW_WINDOW = 360;
 
 interface BandProps {
   /** Lets the card that follows ride up over the header's lower edge. */
@@ -69,13 +70,15 @@ export function Header({
   children,
   ...band
 }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = title.length > LONG_TITLE || width / fontScale < NARROW_WINDOW;
   return (
     <HeaderBand {...band}>
       <View style={styles.row}>
         {onBack && <IconButton variant="header" icon="arrow-left" label="Back" onPress={onBack} />}
         {onClose && <IconButton variant="header" icon="x" label="Close" onPress={onClose} />}
         <View style={styles.words}>
-          <HeaderText role="heading" variant={title.length > LONG_TITLE ? 'heading' : 'title'}>
+          <HeaderText role="heading" variant={cramped ? 'heading' : 'title'}>
             {title}
           </HeaderText>
           {!!subtitle && <HeaderText variant="small">{subtitle}</HeaderText>}

@@ -5,6 +5,9 @@ import { useTheme } from '@/context/ThemeContext';
 import type { ColorName } from '@/styles/colors';
 import { TYPE, type TextVariant } from '@/styles/typography';
 
+/** Without this, a browser lets one long word push past the edge, where a phone would break it. */
+const CONTAINED = { minWidth: 0, maxWidth: '100%' } as const;
+
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -22,7 +25,13 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      style={[TYPE[variant], { color: colors[color] }, centred && { textAlign: 'center' }, style]}
+      style={[
+        CONTAINED,
+        TYPE[variant],
+        { color: colors[color] },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

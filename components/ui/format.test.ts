@@ -50,6 +50,7 @@ test('a count takes the right form of its noun', () => {
 test.each([
   [' night  shift operator ', 'NO'],
   ['E\u0301lectricien', 'É'],
+  ['Technician (Relief) -', 'TR'],
   ['', ''],
 ])('the initials of "%s" are "%s"', (name, initials) => {
   expect(initialsOf(name)).toBe(initials);

@@ -26,9 +26,8 @@ export function percentOf(done: number, total: number): number {
 export function initialsOf(name: string): string {
   const letters = name
     .normalize()
-    .trim()
     .split(/\s+/)
-    .map(([first = '']) => first);
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
   return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : letters.join('')).toUpperCase();
 }
 

@@ -13,7 +13,7 @@ import { useAction, type Action } from './useAction';
 export function useSyncNow(): Action {
   const { stores } = useGaugebook();
   const workspace = useWorkspace();
-  return useAction(async () => {
+  const sync = useAction(async () => {
     await workspace.syncNow();
     const { problem } = syncOf(stores.sync.getState(), workspace.profileId);
     if (problem) throw problem;
@@ -24,6 +24,8 @@ export function useSyncNow(): Action {
       detail: 'Your work is safe here, and goes as soon as there is one.',
     });
   }, showProblem);
+  // The sync under way may be past what the user now wants, so a further tap asks for one more.
+  return sync.busy ? { ...sync, run: workspace.syncNow } : sync;
 }
 
 /** For a list's `refreshControl`. */
