@@ -1,16 +1,14 @@
 import type { AssetRow } from '@/models/asset';
 import { compactCode, normaliseForSearch } from '@/models/searchText';
 import { ASSET_INDEXES, ASSET_TABLES, createAssetTables } from './assetSchema';
+import { selectFromJson } from './bulk';
 import type { Sql } from './database';
 
 /** Few enough that a tap never waits long for the JavaScript thread. */
 const ROWS_PER_INSERT = 1000;
 
-// The OFFSET keeps SQLite from merging the two queries, which would parse a row once per column.
-const INSERT_ASSETS = `
-  INSERT INTO staged_assets (code_key, id, code, name, area, parent_id, active)
-  SELECT ${[0, 1, 2, 3, 4, 5, 6].map((column) => `json_extract(cells, '$[${column}]')`).join()}
-  FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
+const INSERT_ASSETS = `INSERT INTO staged_assets (code_key, id, code, name, area, parent_id, active)
+  ${selectFromJson(7)}`;
 const INSERT_TEXTS = 'INSERT INTO staged_asset_texts (text) SELECT value FROM json_each(?)';
 const INSERT_WORDS = 'INSERT OR IGNORE INTO staged_asset_words SELECT value FROM json_each(?)';
 

@@ -4,6 +4,13 @@ type Cell = string | number | boolean | null;
 
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** Selects the rows of one parameter, a JSON array of arrays that are `width` long. */
+export function selectFromJson(width: number): string {
+  const columns = Array.from({ length: width }, (_, at) => `json_extract(cells, '$[${at}]')`);
+  // The OFFSET keeps SQLite from merging the two queries, which would parse a row once per column.
+  return `SELECT ${columns.join()} FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
+}
+
 /** Inserts or updates many rows in one call, since a call into SQLite costs more than a row does. */
 export async function upsertRows(
   sql: Sql,
@@ -18,7 +25,7 @@ export async function upsertRows(
     .map((column) => `${column} = excluded.${column}`);
   await sql.query(
     `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+     ${selectFromJson(columns.length)} WHERE true
      ON CONFLICT (${key}) DO UPDATE SET ${updates.join()}`,
     [JSON.stringify(rows.map(Object.values))],
   );
