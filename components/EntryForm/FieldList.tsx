@@ -1,34 +1,18 @@
-import {
-  startTransition,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ScreenScroll } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { fieldsCovering, shownFields } from '@/models/form';
 import { SPACE } from '@/styles/layout';
 
 import { FieldRow } from './FieldRow';
 import { useFormStore, useOpenForm } from './FormContext';
+import { usePageWindow } from './usePageWindow';
 
-const FIRST_SCREENFUL = 12;
-const LATER_BATCH = 8;
-
-/** A long form opens with its first screenful, and draws the rest between keystrokes. */
-function useDrawnCount(total: number): number {
-  const [count, setCount] = useState(FIRST_SCREENFUL);
-  useEffect(() => {
-    if (count < total) startTransition(() => setCount(count + LATER_BATCH));
-  }, [count, total]);
-  return count;
-}
+/** Hidden fields count, so that showing one moves no other to another page. */
+const FIELDS_PER_PAGE = 10;
 
 interface Props {
   readOnly: boolean;
@@ -37,47 +21,76 @@ interface Props {
 }
 
 export function FieldList({ readOnly, children }: Props): ReactNode {
-  const { application, values } = useOpenForm().editor;
+  const { editor, spotlight } = useOpenForm();
+  const { application, values } = editor;
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const all = useMemo(() => fieldsCovering(application, values), [application, values]);
+
+  const all = useMemo(
+    () =>
+      fieldsCovering(application, values).map((field, index) => ({
+        field,
+        page: Math.floor(index / FIELDS_PER_PAGE),
+      })),
+    [application, values],
+  );
   const shown = new Set(
     useFormStore(
       useShallow(({ inputs }) => shownFields(application, inputs).map(({ key }) => key)),
     ),
   );
-  const drawn = useDrawnCount(all.length);
-  const fields = all
-    .slice(0, drawn)
-    .filter(({ key, type }) => shown.has(key) || type === 'removed');
+  const rows = all.filter(({ field }) => shown.has(field.key) || field.type === 'removed');
+  const wantedPage = useStore(
+    spotlight,
+    ({ key }) => all.find(({ field }) => field.key === key)?.page ?? 0,
+  );
+  const { pages, onScroll } = usePageWindow((all.at(-1)?.page ?? 0) + 1, wantedPage);
 
   const scrollTo = useCallback((row: View) => {
     if (!content.current) return;
     row.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: top, animated: false }),
+      scroll.current?.scrollTo({ y: top - SPACE.lg, animated: false }),
     );
   }, []);
 
+  const rowsByPage: ReactNode[][] = [];
+  rows.forEach(({ field, page }, index) => {
+    (rowsByPage[page] ??= []).push(
+      <FieldRow
+        key={field.key}
+        field={field}
+        startsSection={field.section !== rows[index - 1]?.field.section}
+        readOnly={readOnly}
+        scrollTo={scrollTo}
+      />,
+    );
+  });
+
   return (
-    <ScreenScroll ref={scroll} contentContainerStyle={styles.scroll}>
-      <View ref={content} collapsable={false} style={styles.fields}>
-        {children}
-        {fields.map((field, index) => (
-          <FieldRow
-            key={field.key}
-            field={field}
-            startsSection={field.section !== fields[index - 1]?.section}
-            readOnly={readOnly}
-            scrollTo={scrollTo}
-          />
+    <ScreenScroll ref={scroll} onScroll={onScroll} tabIndex={readOnly ? 0 : undefined}>
+      <View ref={content} collapsable={false}>
+        {pages.map(({ restingHeight, onLayout }, number) => (
+          <View key={number} style={{ height: restingHeight }}>
+            <View
+              onLayout={onLayout}
+              style={[
+                styles.page,
+                rowsByPage[number] && styles.filled,
+                restingHeight !== undefined && styles.resting,
+              ]}
+            >
+              {number === 0 && children}
+              {rowsByPage[number]}
+            </View>
+          </View>
         ))}
-        {drawn < all.length && <Skeleton rows={1} />}
       </View>
     </ScreenScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { paddingTop: SPACE.lg },
-  fields: { gap: SPACE.lg },
+  page: { gap: SPACE.lg },
+  filled: { paddingTop: SPACE.lg },
+  resting: { display: 'none' },
 });

@@ -26,18 +26,16 @@ export const FieldRow = memo(function FieldRow({
   const { editor, spotlight } = useOpenForm();
   const value = useFormStore(({ inputs }) => inputs[field.key]);
   const error = useFormStore(({ errors }) => errors[field.key]);
-  const request = useStore(spotlight, (state) =>
-    state.request?.key === field.key ? state.request : null,
-  );
+  const action = useStore(spotlight, (state) => (state.key === field.key ? state.action : null));
   const row = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (!request || !row.current) return;
-    if (request.focus) inputRef.current?.focus();
+    if (!action || !row.current) return;
+    if (action === 'focus') inputRef.current?.focus();
     else scrollTo(row.current);
-    spotlight.setState({ request: null });
-  }, [request, scrollTo, spotlight]);
+    spotlight.setState({ action: null });
+  }, [action, scrollTo, spotlight]);
 
   return (
     <View ref={row} collapsable={false}>

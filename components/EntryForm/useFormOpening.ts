@@ -27,7 +27,12 @@ function release(editor: EntryEditor): void {
 }
 
 function successor(before: OpenForm | null, editor: EntryEditor, params: FormParams): OpenForm {
-  return { serial: (before?.serial ?? 0) + 1, editor, params, spotlight: createSpotlight() };
+  return {
+    serial: (before?.serial ?? 0) + 1,
+    editor,
+    params,
+    spotlight: createSpotlight(params.interrupted?.fieldKey),
+  };
 }
 
 /** Nobody, where the newer copy is only this user's own save or transition coming back. */

@@ -51,7 +51,7 @@ export function useSaving(): Saving {
   function showFirstError(): void {
     const { errors } = form.store.getState();
     const key = application.fieldDefs.find((field) => errors[field.key])?.key;
-    if (key) spotlight.setState({ request: { key, focus: false } });
+    if (key) spotlight.setState({ key, action: 'scroll' });
     device.vibrate('error');
   }
 

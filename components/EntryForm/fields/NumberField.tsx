@@ -57,7 +57,7 @@ export function NumberField(props: FieldProps): ReactNode {
   function moveToNextNumber(): void {
     const numbers = shownNumbers(editor);
     const next = numbers[numbers.indexOf(field) + 1];
-    if (next) spotlight.setState({ request: { key: next.key, focus: true } });
+    if (next) spotlight.setState({ key: next.key, action: 'focus' });
     else inputRef.current?.blur();
   }
 

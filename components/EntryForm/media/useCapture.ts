@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useAction } from '@/components/ui/useAction';
 import type { Capture } from '@/device/types';
@@ -23,16 +23,12 @@ export interface CaptureFlow {
 
 /** One media field's way from the camera to an attachment. */
 export function useCapture({ field, value, onChange }: FieldProps): CaptureFlow {
-  const { editor, params, spotlight } = useOpenForm();
+  const { editor, params } = useOpenForm();
   const interrupted = params.interrupted?.fieldKey === field.key ? params.interrupted : undefined;
   const [preview, setPreview] = useState(interrupted?.capture ?? null);
   const [setback, setSetback] = useState<Setback>(
     interrupted?.capture === null ? 'interrupted' : null,
   );
-
-  useEffect(() => {
-    if (interrupted) spotlight.setState({ request: { key: interrupted.fieldKey, focus: false } });
-  }, [interrupted, spotlight]);
 
   const keep = useAction(async (capture: Capture) => {
     await editor.keep(field.key, capture);
