@@ -86,11 +86,11 @@ test('a round starts afresh when its period ends on screen', async ({ site, phon
   await expect(phone.button('Start round')).toBeVisible();
 });
 
-for (const [code, outcome] of [
-  ['P-4', /stop 4 of 4/],
-  ['P-9', /not on this round/],
+for (const [title, code, outcome] of [
+  ['a scan jumps to its stop', 'P-4', /stop\s4\sof\s4/],
+  ['a scanned tag that is not on the round says so', 'P-9', /not on this round/],
 ] as const) {
-  test(`scanning ${code} says "${outcome.source}"`, async ({ site, newPhone }) => {
+  test(title, async ({ site, newPhone }) => {
     const phone = await newPhone(await cameraShowing(code));
     await openRound(site, phone);
 
