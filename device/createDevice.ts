@@ -5,15 +5,16 @@ import { databases } from './phone/databases';
 import { locate } from './phone/locate';
 import { mediaFolder } from './phone/mediaFolder';
 import { createSecrets } from './phone/secrets';
+import { settings } from './phone/settings';
 import { createSignInBrowser } from './phone/signInBrowser';
 import type { Device } from './types';
 
 export function createDevice(): Device {
-  const common = createCommonDevice();
   return {
-    ...common,
+    ...createCommonDevice(),
     suggestedAddress: '',
-    secrets: createSecrets(common.settings),
+    settings,
+    secrets: createSecrets(settings),
     databases,
     mediaFolder,
     camera,

@@ -4,6 +4,7 @@ import { createDatabases } from './browser/databases';
 import { locate } from './browser/locate';
 import { createMediaFolders } from './browser/mediaFolders';
 import { createSecrets } from './browser/secrets';
+import { createSettings } from './browser/settings';
 import { createSignInBrowser } from './browser/signInBrowser';
 import { watchUpdates } from './browser/updates';
 import { createCommonDevice } from './common/commonDevice';
@@ -19,6 +20,7 @@ export function createDevice(): Device {
   return {
     ...createCommonDevice(),
     suggestedAddress: servingAddress(),
+    settings: createSettings(),
     secrets: createSecrets(),
     databases: createDatabases(),
     mediaFolder: createMediaFolders(),

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
@@ -8,13 +7,7 @@ import { createLinkWatcher } from './link';
 
 type CommonDevice = Pick<
   Device,
-  | 'appVersion'
-  | 'settings'
-  | 'randomBytes'
-  | 'sha256Base64'
-  | 'watchLink'
-  | 'watchForeground'
-  | 'vibrate'
+  'appVersion' | 'randomBytes' | 'sha256Base64' | 'watchLink' | 'watchForeground' | 'vibrate'
 >;
 
 const FEEDBACK = {
@@ -26,11 +19,6 @@ const FEEDBACK = {
 export function createCommonDevice(): CommonDevice {
   return {
     appVersion: Constants.expoConfig?.version ?? 'unknown',
-    settings: {
-      get: (key) => AsyncStorage.getItem(key),
-      set: (key, value) => AsyncStorage.setItem(key, value),
-      remove: (key) => AsyncStorage.removeItem(key),
-    },
     randomBytes: (count) => Crypto.getRandomValues(new Uint8Array(count)),
     sha256Base64: (text) =>
       Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, text, {
