@@ -10,6 +10,8 @@ export const PROBE_INTERVAL = 15 * SECOND;
 export interface ConnectionMonitor {
   /** Asks for the server's status, which also renews the licence state. True if online. */
   check(): Promise<boolean>;
+  /** `check`, unless the one that brought the phone back online has only just answered. */
+  confirm(): Promise<boolean>;
   /** Known to be offline, as opposed to not yet checked. */
   isDown(): boolean;
   /** Whether a request failed for lack of a connection. A timeout shows Offline until disproved. */
@@ -27,6 +29,7 @@ export function createConnectionMonitor({
   const store = stores.connection;
   let linked = true;
   let down = false;
+  let returnedAt = -Infinity;
   let lastJudged: unknown;
   let checking: Promise<boolean> | null = null;
   let cancelProbe: (() => void) | undefined;
@@ -34,6 +37,7 @@ export function createConnectionMonitor({
 
   function settle(online: boolean): boolean {
     const returned = online && down;
+    returnedAt = returned ? clock.now() : -Infinity;
     down = !online;
     store.setState({ online });
     cancelProbe?.();
@@ -84,6 +88,12 @@ export function createConnectionMonitor({
 
   return {
     check,
+    async confirm() {
+      // Coverage may last only seconds, so the first sync back does not spend a round trip on it.
+      const justReturned = Math.abs(clock.now() - returnedAt) < SECOND;
+      returnedAt = -Infinity;
+      return justReturned || check();
+    },
     isDown: () => down,
     async explains(error) {
       if (!failedAs(error, 'timeout', 'unreachable', 'unreadable')) return false;
@@ -106,5 +116,5 @@ export function createConnectionMonitor({
 
 /** Comes before any use of a token, which must never go to another server. */
 export async function requireOnline(monitor: ConnectionMonitor): Promise<void> {
-  if (!(await monitor.check())) throw ApiError.unreachable('This needs a connection.');
+  if (!(await monitor.confirm())) throw ApiError.unreachable('This needs a connection.');
 }

@@ -21,6 +21,21 @@ test('Dead after an offline launch: synced as soon as the link is back', async (
   expect(await statuses(phone)).toEqual(['synced']);
 });
 
+test('coming back online costs one status call, and the next sync checks afresh', async () => {
+  const { phone, wait } = scene;
+  phone.setOnline(false);
+  await save(phone, { reading: 1 });
+  await wait();
+  phone.link.calls.length = 0;
+
+  phone.setOnline(true);
+  await wait();
+  expect(phone.link.calls.map(({ call }) => call)).toEqual(['status', 'sendEntries', 'changes']);
+  void phone.workspace().syncNow();
+  await wait();
+  expect(callsTo(phone, 'status')).toHaveLength(2);
+});
+
 test('Wi-Fi with no internet: only the link and the server decide what is online', async () => {
   const { phone, wait } = scene;
   expect(connection(phone).online).toBe(true);
