@@ -6,7 +6,7 @@ import type { TextStyle } from 'react-native';
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
-export const FONT = {
+const FONT = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
