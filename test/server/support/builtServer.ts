@@ -9,7 +9,7 @@ const BUILT_SERVER = join(__dirname, '../../../server/dist/main.mjs');
 const running = new Map<ChildProcess, Promise<unknown>>();
 
 /** The environment in which the built server serves this site's data on a free port. */
-export function serverSettingsFor({ dataDir, certificate, data }: TestSite) {
+function serverSettingsFor({ dataDir, certificate, data }: TestSite) {
   const saved = (name: string, text: string | null) => {
     writeFileSync(join(dataDir, name), text ?? '');
     return join(dataDir, name);
