@@ -1,8 +1,8 @@
-import { create } from 'axios';
 import { PHONE_SSO_REDIRECT } from '@/models/protocol';
 import { MINUTE, systemClock } from '@/models/time';
 import { updateUser } from '@/server/src/accounts/users';
 import { newSecret, sha256 } from '@/server/src/digest';
+import { siteBrowser } from '@/test/support/siteBrowser';
 import { generateLogin, type TestUser } from '@/test/support/siteControls';
 import { startTestSite, type TestSite } from '@/test/support/testSite';
 import { rawClient } from './support/http';
@@ -27,29 +27,8 @@ beforeAll(async () => {
 });
 afterAll(() => site.close());
 
-/** Keeps cookies and follows redirects between the server and its provider. */
 function newBrowser() {
-  const http = create({
-    httpsAgent: site.httpsAgent,
-    proxy: false,
-    maxRedirects: 0,
-    validateStatus: null,
-  });
-  const cookies = new Map<string, string>();
-
-  async function visit(address: URL, form?: Record<string, string>): Promise<URL> {
-    if (!site.origins.includes(address.origin)) return address;
-    const { headers } = await http.request({
-      method: form ? 'POST' : 'GET',
-      url: address.href,
-      data: form && new URLSearchParams(form),
-      headers: { Cookie: [...cookies.values()].join('; ') },
-    });
-    for (const cookie of headers['set-cookie'] ?? [])
-      cookies.set(cookie.split('=')[0], cookie.split(';')[0]);
-    return headers.location ? visit(new URL(headers.location, address)) : address;
-  }
-
+  const visit = siteBrowser(site);
   const openLogin = () => visit(new URL(site.api.ssoAddress(START)));
   const logIn = async (form: object) =>
     Object.fromEntries((await visit(await openLogin(), { ...form })).searchParams);
