@@ -44,7 +44,8 @@ function nativeReason(error: unknown): string | undefined {
   const request = isAxiosError(error)
     ? (error.request as Partial<XMLHttpRequest> | undefined)
     : undefined;
-  return (typeof request?.response === 'string' && request.response) || undefined;
+  // After a failure `response` is empty, and `responseText` throws on a request for bytes.
+  return (request?.responseType === '' && request.responseText) || undefined;
 }
 
 export function createHttpClient(clock: Clock, defaults?: CreateAxiosDefaults): Send {
