@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { createCommonDevice } from './common/commonDevice';
-import { camera } from './phone/camera';
+import { createCamera } from './phone/camera';
 import { databases } from './phone/databases';
 import { locate } from './phone/locate';
 import { mediaFolder } from './phone/mediaFolder';
@@ -17,7 +17,7 @@ export function createDevice(): Device {
     secrets: createSecrets(settings),
     databases,
     mediaFolder,
-    camera,
+    camera: createCamera(),
     locate,
     signInBrowser: createSignInBrowser(),
     openSettings,

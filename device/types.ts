@@ -58,6 +58,8 @@ export interface Camera {
   capture(kind: MediaKind): Promise<Capture | 'cancelled' | 'denied'>;
   /** What the camera took while the system had closed the app. Answers once. */
   recoverCapture(): Promise<Capture | null>;
+  /** Erases a capture, unless it has been kept. Never throws. */
+  discard(capture: Capture): void;
 }
 
 export type LocationFailure = 'denied' | 'switchedOff' | 'timeout';

@@ -77,6 +77,15 @@ export function createEntryEditor(
     return true;
   }
 
+  function discardIfRefused(capture: Capture): void {
+    try {
+      requireWithinLimits(capture);
+    } catch (refusal) {
+      device.camera.discard(capture);
+      throw refusal;
+    }
+  }
+
   function requireRoomForMedia(): void {
     if (mediaIn(inputs()).length >= MAX_ATTACHMENTS)
       throw new Problem(TOO_MANY_ATTACHMENTS, 'Remove one to add another.');
@@ -104,7 +113,7 @@ export function createEntryEditor(
           writeFact(sql, 'capturing', target),
         );
         const result = await device.camera.capture(kind);
-        if (typeof result === 'object') requireWithinLimits(result);
+        if (typeof result === 'object') discardIfRefused(result);
         return result;
       } finally {
         capturing = false;

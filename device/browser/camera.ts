@@ -60,4 +60,5 @@ export const camera: Camera = {
     }),
   // A browser forgets the chosen file with the page.
   recoverCapture: async () => null,
+  discard: ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -81,6 +81,7 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     camera: {
       capture: async (kind) => captureOf(randomBytes(2000), kind),
       recoverCapture: async () => null,
+      discard: ({ uri }) => void cache.delete(uri),
     },
     locate: async () => 'denied',
     signInBrowser: {
@@ -98,5 +99,5 @@ export function createFakeDevice(overrides: Partial<Device> = {}) {
     watchUpdates: () => () => undefined,
     ...overrides,
   };
-  return { ...device, setLink: link.set, setForeground: foreground.set, filesOf, captureOf };
+  return { ...device, setLink: link.set, setForeground: foreground.set, filesOf, captureOf, cache };
 }

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAction } from '@/components/ui/useAction';
+import { useGaugebook } from '@/context/GaugebookContext';
 import type { Capture } from '@/device/types';
 import type { Problem } from '@/models/problem';
 import type { MediaKind } from '@/models/values';
@@ -23,12 +24,18 @@ export interface CaptureFlow {
 
 /** One media field's way from the camera to an attachment. */
 export function useCapture({ field, value, onChange }: FieldProps): CaptureFlow {
+  const { camera } = useGaugebook().device;
   const { editor, params } = useOpenForm();
   const interrupted = params.interrupted?.fieldKey === field.key ? params.interrupted : undefined;
   const [preview, setPreview] = useState(interrupted?.capture ?? null);
   const [setback, setSetback] = useState<Setback>(
     interrupted?.capture === null ? 'interrupted' : null,
   );
+
+  // Phones are shared, so nothing that was retaken or dropped stays behind.
+  useEffect(() => {
+    if (preview) return () => camera.discard(preview);
+  }, [camera, preview]);
 
   const keep = useAction(async (capture: Capture) => {
     await editor.keep(field.key, capture);
@@ -54,6 +61,7 @@ export function useCapture({ field, value, onChange }: FieldProps): CaptureFlow 
       void keep.run(capture);
     },
     drop() {
+      if (keep.busy) return;
       keep.clearProblem();
       setPreview(null);
     },
