@@ -1,18 +1,13 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type FlatListProps,
-  type ScrollViewProps,
-} from 'react-native';
+import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/context/ThemeContext';
 import { COLUMN, SPACE } from '@/styles/layout';
+
+import { useKeyboardOverlap } from './useKeyboardOverlap';
 
 /** How far the screen's content has scrolled. */
 export const ScrollOffsetContext = createContext<SharedValue<number> | null>(null);
@@ -26,20 +21,17 @@ interface Props {
 export function Screen({ children, footer }: Props): ReactNode {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  // A banner pushes the screen down from the top of the window.
-  const { y } = useSafeAreaFrame();
+  const keyboard = useKeyboardOverlap();
   const scrollOffset = useSharedValue(0);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={y}
-      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    <View
+      style={[styles.screen, { paddingLeft: left, paddingRight: right, paddingBottom: keyboard }]}
     >
       <View style={styles.body}>
         <ScrollOffsetContext value={scrollOffset}>{children}</ScrollOffsetContext>
       </View>
       {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { RADIUS, SIZE, SPACE } from '@/styles/layout';
 
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useKeyboardOverlap } from './useKeyboardOverlap';
 
 const SLIDE = { duration: 160 };
 const SLIDE_DISTANCE = 80;
@@ -33,6 +34,7 @@ export function Sheet(props: SheetProps): ReactNode {
 export function SheetPanel({ title, onClose, firm, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardOverlap();
   const drop = useSharedValue(SLIDE_DISTANCE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
@@ -47,10 +49,7 @@ export function SheetPanel({ title, onClose, firm, children }: SheetProps): Reac
     });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.window, { paddingTop: insets.top + SPACE.xl }]}
-    >
+    <View style={[styles.window, { paddingTop: insets.top + SPACE.xl, paddingBottom: keyboard }]}>
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => !firm}
@@ -76,7 +75,7 @@ export function SheetPanel({ title, onClose, firm, children }: SheetProps): Reac
           {children}
         </ScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
