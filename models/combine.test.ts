@@ -43,3 +43,14 @@ test("each side's changes and photos are kept, and only a field that both change
     removed: 1,
   });
 });
+
+test('a photo that one side removed stays removed if the other side left the photos alone', () => {
+  const [right, wrong] = [photo(), photo()];
+  const base = { theirs: 'a', photos: [right, wrong] };
+  const rows = compareSides(application, {
+    base,
+    mine: { ...base, photos: [right] },
+    server: { ...base, theirs: 'b' },
+  });
+  expect(combineSides(rows, {})).toEqual({ theirs: 'b', photos: [right] });
+});

@@ -1,7 +1,9 @@
 import type { Application, FieldDef } from './application';
+import type { RuleContext } from './fieldRules';
 import { fieldsCovering } from './form';
 import { mediaIn } from './media';
-import { isEmpty, isSameValue, type Values } from './values';
+import { type Validated, validateValues } from './validation';
+import { changedKeys, isEmpty, isSameValue, type Values } from './values';
 
 export type Side = 'mine' | 'server';
 export type Picks = Partial<Record<string, Side>>;
@@ -27,10 +29,9 @@ function preselect(
   mine: unknown,
   server: unknown,
 ): FieldComparison['preselected'] {
-  if (isSameValue(mine, server)) return 'server';
-  if (field.type === 'media') return 'both';
-  if (isSameValue(mine, base)) return 'server';
-  return isSameValue(server, base) ? 'mine' : null;
+  if (isSameValue(mine, server) || isSameValue(mine, base)) return 'server';
+  if (isSameValue(server, base)) return 'mine';
+  return field.type === 'media' ? 'both' : null;
 }
 
 /** Every field that either side filled, differences first. */
@@ -57,6 +58,34 @@ export function combineSides(rows: FieldComparison[], picks: Picks): Values | nu
     ];
     const value = { mine, server, both }[choice];
     if (!isEmpty(value)) values[field.key] = value;
+  }
+  return values;
+}
+
+/** As for any Save, but a value that only this phone holds is never dropped for being hidden. */
+export function validateCombined(
+  application: Application,
+  combined: Values,
+  server: Values,
+  context: RuleContext,
+): Validated {
+  const { values, errors } = validateValues(application, combined, { ...context, held: [server] });
+  for (const key of changedKeys(combined, values)) {
+    if (!isSameValue(combined[key], server[key]))
+      errors[key] = 'Another answer hides this field, so it would be lost';
+  }
+  return { values, errors, valid: Object.keys(errors).length === 0 };
+}
+
+/** Carries over only what was typed since the Save, or the draft would undo the other side. */
+export function draftOnCombined(combined: Values, saved: Values, draft: Values): Values {
+  const myFiles = mediaIn(saved).map((item) => item.remoteKey);
+  const values = { ...combined };
+  for (const key of changedKeys(saved, draft)) {
+    const theirs = mediaIn({ held: combined[key] }).filter(
+      (item) => !myFiles.includes(item.remoteKey),
+    );
+    values[key] = theirs.length > 0 ? mediaIn({ theirs, mine: draft[key] }) : draft[key];
   }
   return values;
 }

@@ -1,3 +1,4 @@
+import { draftOnCombined } from './combine';
 import { baseOf, type EntryRecord, isCreated, isRefused } from './entry';
 import type { ServerEntry } from './protocol';
 import { queuedAt } from './syncItem';
@@ -75,13 +76,9 @@ export function withCombined(
 ): EntryRecord {
   if (record.queue?.state !== 'conflict') return record;
   const { draft, saved } = record;
-  // Only what was typed since the Save carries over, or the draft would undo the other side.
-  const typed =
-    draft &&
-    Object.fromEntries(changedKeys(saved?.values ?? {}, draft).map((key) => [key, draft[key]]));
   return {
     ...queueValues(record, combined.values, combined.configVersion, now),
     base: baseOf(shown),
-    draft: typed && { ...combined.values, ...typed },
+    draft: draft && draftOnCombined(combined.values, saved?.values ?? {}, draft),
   };
 }

@@ -1,6 +1,7 @@
 import { updateRecords } from '@/db/entryRecords';
 import type { Application } from '@/models/application';
 import { isLicensed } from '@/models/appState';
+import { validateCombined } from '@/models/combine';
 import type { EntryRecord } from '@/models/entry';
 import {
   retried,
@@ -11,7 +12,7 @@ import {
 } from '@/models/entryEdits';
 import { LOCAL_DECIMAL_MARK } from '@/models/numbers';
 import type { ServerEntry } from '@/models/protocol';
-import { type FieldErrors, validateValues } from '@/models/validation';
+import type { FieldErrors } from '@/models/validation';
 import type { Values } from '@/models/values';
 import type { SyncEngine } from '@/sync/engine';
 import type { ProfileContext } from '@/sync/profileContext';
@@ -51,8 +52,13 @@ export function createQueueActions(
     keepMine: (shown) => decide(shown.id, (record, now) => withMineKept(record, shown, now)),
     takeServer: (entryId) => decide(entryId, withServerTaken),
     async combine(shown, application, combined) {
-      const context = { now: clock.now(), decimalMark: LOCAL_DECIMAL_MARK, held: [shown.values] };
-      const { values, errors, valid } = validateValues(application, combined, context);
+      const context = { now: clock.now(), decimalMark: LOCAL_DECIMAL_MARK };
+      const { values, errors, valid } = validateCombined(
+        application,
+        combined,
+        shown.values,
+        context,
+      );
       if (!valid) return errors;
       const { configVersion } = application;
       await decide(shown.id, (record, now) =>

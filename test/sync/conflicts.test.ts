@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { MINUTE } from '@/models/time';
+import { storeApplication } from '@/server/src/applications/applications';
+import { APPLICATIONS } from '@/test/simulation/plant';
 import { entry, failOnce, fill, save, setScene, statuses } from './scene';
 
 const scene = setScene();
@@ -71,6 +73,44 @@ test('a draft on a combined entry keeps its typing without undoing the other sid
     version: 3,
     values: { note: 'Second', reading: 2, seal: 'Dry' },
   });
+});
+
+test("a draft's new photo joins the other side's when the entry is combined", async () => {
+  const { phone, wait } = scene;
+  const { entryId, other } = await sharedEntry();
+  await save(other, { files: [Buffer.alloc(1)] }, { entryId });
+  await wait();
+  await save(phone, { reading: 2 }, { entryId });
+  const editor = await fill(phone, { files: [Buffer.alloc(2)] }, { entryId });
+  await editor.close();
+  await wait();
+  const shown = (await entry(phone, entryId)).record.server!;
+  await phone.workspace().combine(shown, editor.application, { ...shown.values, reading: 2 });
+  expect((await entry(phone, entryId)).values.photos).toMatchObject([
+    { sizeBytes: 1 },
+    { sizeBytes: 2 },
+  ]);
+});
+
+test('Combine says so where the other side’s answer would hide what I entered', async () => {
+  const { world, phone, wait } = scene;
+  const showWhen = { field: 'seal', in: ['Weeping'] };
+  const drips = { key: 'drips', label: 'Drips', type: 'number', showWhen };
+  const fieldDefs = [...APPLICATIONS.log.fieldDefs, drips];
+  const { application } = storeApplication(world.server.site(), { ...APPLICATIONS.log, fieldDefs });
+  const entryId = await save(phone, { seal: 'Weeping' });
+  await wait();
+  await save(await world.addPhone('night'), { seal: 'Dry' }, { entryId });
+  await wait();
+  await save(phone, { drips: 5 }, { entryId });
+  await wait();
+
+  const shown = (await entry(phone, entryId)).record.server!;
+  const { combine } = phone.workspace();
+  expect(await combine(shown, application, { seal: 'Dry', drips: 5 })).toEqual({
+    drips: 'Another answer hides this field, so it would be lost',
+  });
+  expect(await combine(shown, application, { seal: 'Dry' })).toBeNull();
 });
 
 test('an edit after one’s own unanswered transition is no conflict', async () => {
