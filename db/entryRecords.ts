@@ -1,5 +1,11 @@
 import type { Application } from '@/models/application';
-import { type EntryRecord, isCreated, shownValuesOf, statusOf } from '@/models/entry';
+import {
+  type EntryRecord,
+  isCreated,
+  savedValuesOf,
+  shownValuesOf,
+  statusOf,
+} from '@/models/entry';
 import { frozenWriteOf } from '@/models/entrySync';
 import { assetOf, titleOf } from '@/models/form';
 import { mediaIn } from '@/models/media';
@@ -53,6 +59,9 @@ function entryRow(record: EntryRecord, application: Application | undefined): Ro
   const { server } = record;
   const values = shownValuesOf(record);
   const asset = application && assetOf(application, values);
+  // Rounds and trends show saved values, which a draft must not move to another asset.
+  const savedAsset =
+    application && record.draft ? assetOf(application, savedValuesOf(record) ?? values) : asset;
   const title = application ? titleOf(application, values, LOCAL_DECIMAL_MARK) : '';
   const assetText = asset ? `${asset.code} ${asset.name}` : '';
   const words = normaliseForSearch(title === assetText ? title : `${title} ${assetText}`);
@@ -65,8 +74,7 @@ function entryRow(record: EntryRecord, application: Application | undefined): Ro
     written_here: record.accepted !== null,
     title,
     search_text: asset ? `${words} ${compactCode(asset.code)}` : words,
-    asset_id: asset?.id ?? null,
-    asset_code: asset?.code ?? null,
+    asset_id: savedAsset?.id ?? null,
     out_of_range: application ? fieldsOutOfRange(application, values).length : 0,
     author_id: server?.createdBy.id ?? null,
     workflow_state: server?.workflowState ?? null,

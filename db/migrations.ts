@@ -40,7 +40,6 @@ const MIGRATIONS = [
     title TEXT NOT NULL,
     search_text TEXT NOT NULL,
     asset_id TEXT,
-    asset_code TEXT COLLATE NOCASE,
     out_of_range INTEGER NOT NULL,
     author_id TEXT,
     workflow_state TEXT,
