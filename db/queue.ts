@@ -26,6 +26,7 @@ export async function readyRecords(sql: Sql, now: number, limit: number): Promis
 export interface DueUpload extends Attachment {
   /** The queued entry that waits for this file. */
   awaitedBy: string;
+  lastError: string | null;
   position: number;
   count: number;
 }
@@ -33,7 +34,7 @@ export interface DueUpload extends Attachment {
 export async function nextUpload(sql: Sql, now: number): Promise<DueUpload | null> {
   const [upload] = await sql.query<DueUpload>(
     `SELECT ${ATTACHMENT_COLUMNS}, i.entry_id AS awaitedBy, awaited.key + 1 AS position,
-       json_array_length(i.awaited_files) AS count
+       json_array_length(i.awaited_files) AS count, i.last_error AS lastError
      FROM sync_items i CROSS JOIN ${AWAITED_UPLOADS}
      WHERE ${DUE} ORDER BY i.created_at, i.id, awaited.key LIMIT 1`,
     [now],
@@ -52,6 +53,10 @@ export async function timeUntilDue(sql: Sql, now: number): Promise<number | null
 
 export async function requeueRunning(sql: Sql): Promise<void> {
   await sql.exec("UPDATE sync_items SET state = 'queued' WHERE state = 'running'");
+}
+
+export async function clearLastError(sql: Sql, entryId: string): Promise<void> {
+  await sql.query('UPDATE sync_items SET last_error = NULL WHERE entry_id = ?', [entryId]);
 }
 
 export async function cancelBackoffs(sql: Sql, now: number): Promise<void> {

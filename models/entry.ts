@@ -58,7 +58,7 @@ export interface EntryRecord {
   base: Base | null;
   saved: Saved | null;
   draft: Values | null;
-  /** Frozen when first sent, and repeated unchanged until it is answered. */
+  /** Frozen when first sent, and repeated under the same `opId` until it is answered. */
   inFlight: Write | null;
   /** This profile's last accepted write, in case the server is restored to before it. */
   accepted: Write | null;
@@ -120,6 +120,7 @@ export function isRefused({ saved, queue }: EntryRecord): boolean {
 
 export function mayEditEntry(record: EntryRecord, application: Application, grant: Grant): boolean {
   if (!grant.canView || isLocked(application, record.server?.workflowState ?? null)) return false;
-  const stillBeingCreated = !record.server && !record.inFlight && !record.accepted;
+  const underWay = record.inFlight && record.queue?.state !== 'failed';
+  const stillBeingCreated = !record.server && !underWay && !record.accepted;
   return grant.canEdit || (grant.canCreate && stillBeingCreated);
 }

@@ -3,7 +3,7 @@ import { withMineKept } from './entryEdits';
 import type { Operation, OperationResult, ServerEntry } from './protocol';
 import { queuedAt } from './syncItem';
 import { toInstant } from './time';
-import { changedKeys } from './values';
+import { isSameValue } from './values';
 
 // What syncing does to an entry. Each gives the next record and changes nothing itself.
 
@@ -35,20 +35,30 @@ export function frozenWriteOf(record: EntryRecord): Write | null {
 }
 
 export function frozen(record: EntryRecord, newOpId: () => string): EntryRecord {
-  const { saved } = record;
-  if (frozenWriteOf(record) || !saved) return record;
+  const { saved, inFlight, queue } = record;
+  if (record.resend || !saved) return record;
+  const content = {
+    configVersion: saved.configVersion,
+    values: saved.values,
+    updatedAt: saved.savedAt,
+  };
+  if (inFlight) {
+    // A write that keeps failing may do so for its values, so a correction takes their place. Under
+    // the same opId, a server that has the first applies nothing, and the correction follows it.
+    const isCorrected = saved.stage === 'unsent' && queue?.lastError;
+    const operation = { ...inFlight.operation, ...content };
+    return isCorrected ? { ...record, inFlight: { ...inFlight, operation } } : record;
+  }
   const base = record.base ?? NO_BASE;
   const operation: Operation = {
     opId: newOpId(),
     op: base.opId === null ? 'create' : 'update',
     id: record.id,
     applicationId: record.applicationId,
-    configVersion: saved.configVersion,
     version: base.version,
     baseOpId: base.opId,
-    values: saved.values,
     createdAt: record.createdAt,
-    updatedAt: saved.savedAt,
+    ...content,
   };
   return { ...record, inFlight: { operation, base }, saved: { ...saved, stage: 'sent' } };
 }
@@ -82,14 +92,17 @@ export function refused(record: EntryRecord, reason: string, now: number): Entry
 }
 
 function withAcceptance(record: EntryRecord, entry: ServerEntry, receipt: Receipt): EntryRecord {
+  const { saved, inFlight } = record;
+  const { values } = entry;
+  const followsOn = saved?.stage === 'unsent' && !isSameValue(saved.values, values);
   const next = record.resend
     ? { ...record, resend: false }
     : {
         ...record,
-        accepted: record.inFlight,
+        accepted: inFlight && { ...inFlight, operation: { ...inFlight.operation, values } },
         inFlight: null,
         base: baseOf(entry),
-        saved: record.saved?.stage === 'unsent' ? record.saved : null,
+        saved: followsOn ? saved : null,
       };
   return withServerCopy({ ...next, queue: next.saved && queuedAt(receipt.now) }, entry, receipt);
 }
@@ -133,7 +146,5 @@ export function pastOwnTransition(record: EntryRecord, userId: string, now: numb
   const { server, base } = record;
   if (!server || !base || server.updatedBy.id !== userId || server.opId === base.opId)
     return record;
-  return changedKeys(base.values, server.values).length === 0
-    ? withMineKept(record, server, now)
-    : record;
+  return isSameValue(base.values, server.values) ? withMineKept(record, server, now) : record;
 }

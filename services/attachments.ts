@@ -5,13 +5,12 @@ import type { Capture } from '@/device/types';
 import { type UploadState, videoRefusal } from '@/models/media';
 import { Problem } from '@/models/problem';
 import type { MediaItem } from '@/models/values';
-import { createAdaptiveSize, KB } from '@/sync/adaptiveSize';
+import { createAdaptiveSize, MEDIA_PIECE_SIZE } from '@/sync/adaptiveSize';
 import { fetchPage } from '@/sync/pages';
 import type { ProfileContext } from '@/sync/profileContext';
 import { serverNow } from './housekeeping';
 import type { ProfileSession } from './session';
 
-const PIECE_SIZE = { min: 16 * KB, start: 128 * KB, max: 2048 * KB };
 // Phones' players tell a file's format by its name.
 const EXTENSIONS: Partial<Record<string, string>> = {
   'video/quicktime': 'mov',
@@ -91,7 +90,7 @@ export function createAttachmentService(
     onProgress: (fraction: number) => void,
   ): Promise<void> {
     return session.authorised(async (api) => {
-      const size = createAdaptiveSize(context.clock, PIECE_SIZE);
+      const size = createAdaptiveSize(context.clock, MEDIA_PIECE_SIZE);
       let offset = 0;
       await register(context, entryId, item, 'done');
       await media.write(fileNameOf(item), item.mimeType, async () => {

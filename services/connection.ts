@@ -57,12 +57,12 @@ export function createConnectionService(core: Core): ConnectionService {
         throw signOutFirst();
       stores.connection.setState({ online: true, otherServer: false });
       await registry.update(() => ({ server }));
-      void core.monitor.check();
+      core.monitor.checkAfresh();
     },
     async forgetServer() {
       if (stores.profiles.getState().profiles.length > 0) throw signOutFirst();
       await registry.update(() => ({ server: null }));
-      stores.connection.setState({ online: false, otherServer: false, clockOffsetMs: 0 });
+      stores.connection.setState(stores.connection.getInitialState());
     },
   };
 }

@@ -3,6 +3,7 @@ import { type Clock, SECOND } from '@/models/time';
 
 const QUICK_REPLY = 3 * SECOND;
 export const KB = 1024;
+export const MEDIA_PIECE_SIZE = { min: 16 * KB, start: 128 * KB, max: 2048 * KB };
 
 /** How much to move in one request, so that it ends within the time limit on any link. */
 export interface AdaptiveSize {

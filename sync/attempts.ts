@@ -1,13 +1,14 @@
 import { ApiError, failedAs, hasStatus } from '@/api/apiError';
 import type { EntryRecord } from '@/models/entry';
 import { toSentence } from '@/models/problem';
-import { afterFailedAttempt } from '@/models/syncItem';
+import { afterFailedAttempt, type QueuePlace } from '@/models/syncItem';
 import { toInstant } from '@/models/time';
 import { PROBE_INTERVAL } from './connectionMonitor';
 import type { ProfileContext } from './profileContext';
 
 export interface Setback {
-  costsAttempt: boolean;
+  /** False where the request only has to be smaller. */
+  isFailure: boolean;
   apply(record: EntryRecord): EntryRecord;
 }
 
@@ -25,23 +26,18 @@ export async function setbackFor(
   if (await context.monitor.explains(error)) throw error;
 
   const now = context.clock.now();
-  const tooMuch = canSendLess && (failedAs(error, 'timeout') || hasStatus(error, 413));
-  if (tooMuch || failedAs(error, 'unreachable')) {
-    // A request that was cut off waits a moment, so that it cannot crowd out the others.
-    const nextAttemptAt = toInstant(canSendLess ? now : now + PROBE_INTERVAL);
-    return {
-      costsAttempt: false,
-      apply: (record) => ({
-        ...record,
-        queue: record.queue && { ...record.queue, state: 'queued', nextAttemptAt },
-      }),
-    };
+  const reason = toSentence(error);
+  function placeAfter(place: QueuePlace): QueuePlace {
+    if (canSendLess) return { ...place, state: 'queued', nextAttemptAt: toInstant(now) };
+    // One cut is a gap in the signal, and only waits a moment. A run of them must back off.
+    if (failedAs(error, 'unreachable') && place.lastError === null) {
+      const nextAttemptAt = toInstant(now + PROBE_INTERVAL);
+      return { ...place, state: 'queued', nextAttemptAt, lastError: reason };
+    }
+    return afterFailedAttempt(place, reason, now);
   }
   return {
-    costsAttempt: true,
-    apply: (record) => ({
-      ...record,
-      queue: record.queue && afterFailedAttempt(record.queue, toSentence(error), now),
-    }),
+    isFailure: !canSendLess,
+    apply: (record) => ({ ...record, queue: record.queue && placeAfter(record.queue) }),
   };
 }

@@ -10,6 +10,8 @@ export const PROBE_INTERVAL = 15 * SECOND;
 export interface ConnectionMonitor {
   /** Asks for the server's status, which also renews the licence state. True if online. */
   check(): Promise<boolean>;
+  /** `check`, disregarding one that is under way, as after a change of network or address. */
+  checkAfresh(): void;
   /** `check`, unless the one that brought the phone back online has only just answered. */
   confirm(): Promise<boolean>;
   /** Known to be offline, as opposed to not yet checked. */
@@ -69,7 +71,7 @@ export function createConnectionMonitor({
       .status()
       .catch(() => null)
       .then((status) => {
-        // The link changed meanwhile, so this answer is about a network that is gone.
+        // This answer is about a network or an address that is no longer in use.
         if (checking !== thisCheck) return checking ?? !down;
         checking = null;
         return settle(status !== null && adopt(status));
@@ -78,16 +80,22 @@ export function createConnectionMonitor({
     return thisCheck;
   }
 
+  function checkAfresh(): void {
+    checking = null;
+    void check();
+  }
+
   function onLink(nowLinked: boolean): void {
     if (nowLinked === linked && !down) return;
     linked = nowLinked;
+    if (linked) return checkAfresh();
     checking = null;
-    if (linked) void check();
-    else settle(false);
+    settle(false);
   }
 
   return {
     check,
+    checkAfresh,
     async confirm() {
       // Coverage may last only seconds, so the first sync back does not spend a round trip on it.
       const justReturned = Math.abs(clock.now() - returnedAt) < SECOND;

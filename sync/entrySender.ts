@@ -19,8 +19,8 @@ import type { ProfileContext } from './profileContext';
 
 const BATCH_SIZE = { min: KB / 4, start: 128 * KB, max: 512 * KB };
 
-/** Sends one batch of ready entries. False if none was ready. */
-export type SendBatch = (api: SessionApi, epoch: string) => Promise<boolean>;
+/** Sends one batch of ready entries. `idle` if none was ready. */
+export type SendBatch = (api: SessionApi, epoch: string) => Promise<'sent' | 'failed' | 'idle'>;
 
 async function storeAnswers(
   sql: Sql,
@@ -83,15 +83,16 @@ export function createEntrySender(context: ProfileContext): SendBatch {
   return async (api, epoch) => {
     if ((await db.read((sql) => readyRecords(sql, clock.now(), 1))).length === 0) {
       retriesPerBatch = 1;
-      return false;
+      return 'idle';
     }
     const { operations, bytes } = await db.write(freezeBatch);
-    if (operations.length === 0) return false;
+    if (operations.length === 0) return 'idle';
     const ids = operations.map((operation) => operation.id);
     try {
       const { results } = await size.measure(bytes, () => api.sendEntries({ epoch, operations }));
       await db.write((sql) => storeAnswers(sql, ids, results, { epoch, userId, now: clock.now() }));
       retriesPerBatch *= 4;
+      return 'sent';
     } catch (error) {
       if (hasCode(error, ERROR_CODES.epochChanged)) throw error;
       const setback = await setbackFor(
@@ -101,7 +102,7 @@ export function createEntrySender(context: ProfileContext): SendBatch {
       );
       await db.write((sql) => updateRecords(sql, ids, setback.apply));
       retriesPerBatch = 1;
+      return 'failed';
     }
-    return true;
   };
 }

@@ -30,9 +30,11 @@ export function createSyncPass(context: ProfileContext): SyncPass {
       if (!licensed || epoch === refusedEpoch) return false;
       try {
         const uploaded = await uploadPiece(api);
-        let sent = false;
-        while (await sendBatch(api, epoch)) sent = true;
-        return uploaded || sent;
+        let outcome = await sendBatch(api, epoch);
+        if (outcome === 'idle') return uploaded;
+        // Batches keep their turn for as long as they get through.
+        while (outcome === 'sent') outcome = await sendBatch(api, epoch);
+        return true;
       } catch (error) {
         if (hasCode(error, ERROR_CODES.epochChanged)) {
           // The server was restored, and the download is what deals with that.

@@ -2,22 +2,20 @@ import { ApiError, hasStatus } from '@/api/apiError';
 import type { SessionApi } from '@/api/serverApi';
 import { setUploadState } from '@/db/attachments';
 import { readRecords, updateRecords, writeRecords } from '@/db/entryRecords';
-import { type DueUpload, nextUpload } from '@/db/queue';
+import { clearLastError, type DueUpload, nextUpload } from '@/db/queue';
 import { refused } from '@/models/entrySync';
 import { toProblem, toSentence } from '@/models/problem';
-import { createAdaptiveSize, KB } from './adaptiveSize';
+import { createAdaptiveSize, MEDIA_PIECE_SIZE } from './adaptiveSize';
 import { type Setback, setbackFor } from './attempts';
 import { withFileLost } from './missingMedia';
 import { type ProfileContext, reportSync } from './profileContext';
-
-const PIECE_SIZE = { min: 16 * KB, start: 128 * KB, max: 2048 * KB };
 
 /** Sends one piece of the first file that a due entry waits for. False if there is none. */
 export type UploadPiece = (api: SessionApi) => Promise<boolean>;
 
 export function createUploader(context: ProfileContext): UploadPiece {
   const { db, media, clock } = context;
-  const size = createAdaptiveSize(clock, PIECE_SIZE);
+  const size = createAdaptiveSize(clock, MEDIA_PIECE_SIZE);
   // Trusted only between two pieces of one sync; after any break the server is asked.
   let reached: { api: SessionApi; id: string; offset: number } | null = null;
 
@@ -66,6 +64,7 @@ export function createUploader(context: ProfileContext): UploadPiece {
       );
       offset = await sendPiece(api, file, offset, piece);
       report();
+      if (file.lastError) await db.write((sql) => clearLastError(sql, file.awaitedBy));
     }
     if (offset < file.sizeBytes) reached = { api, id: file.id, offset };
     else await db.write((sql) => setUploadState(sql, [file.id], 'done'));
@@ -84,7 +83,7 @@ export function createUploader(context: ProfileContext): UploadPiece {
     if (error instanceof ApiError && !hasStatus(error, 403, 422))
       return setbackFor(context, error, size.shrankAfter(error));
     return {
-      costsAttempt: true,
+      isFailure: true,
       apply: (record) => refused(record, toSentence(toProblem(error)), clock.now()),
     };
   }
@@ -98,7 +97,7 @@ export function createUploader(context: ProfileContext): UploadPiece {
       reportSync(context, { upload: null });
       const setback = await setbackOf(error);
       await db.write(async (sql) => {
-        if (setback.costsAttempt) await setUploadState(sql, [file.id], 'failed');
+        if (setback.isFailure) await setUploadState(sql, [file.id], 'failed');
         await updateRecords(sql, [file.awaitedBy], setback.apply);
       });
     }
