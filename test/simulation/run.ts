@@ -123,6 +123,8 @@ function createDirector(world: World, ledger: Ledger) {
   async function stopFaults() {
     faults.forEach((pending) => pending.splice(0));
     for (const { life } of phones) life.writesUntilKilled = Infinity;
+    // A restore can bring back an expired licence, after its renewal.
+    server.setLicence('valid');
     await reviveKilled();
     await clock.advance(3 * MINUTE);
     for (const user of users) await user.closeForm();
