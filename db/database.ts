@@ -16,7 +16,8 @@ export interface ProfileDatabase {
 }
 
 export interface ProfileDatabases {
-  open(profileId: string): Promise<ProfileDatabase>;
+  /** Connects at the first use, so that a damaged database fails only its own profile's work. */
+  open(profileId: string): ProfileDatabase;
   remove(profileId: string): Promise<void>;
 }
 
@@ -33,13 +34,26 @@ async function transact<T>(sql: Sql, work: Work<T>): Promise<T> {
   }
 }
 
-function wrap(connection: SqlConnection, turn: Mutex): ProfileDatabase {
+async function connect(databases: Databases, profileId: string): Promise<SqlConnection> {
+  const connection = await databases.open(profileId);
+  try {
+    await transact(connection, migrate);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+function openDatabase(databases: Databases, profileId: string, turn: Mutex): ProfileDatabase {
   const listeners = new Set<() => void>();
+  let connection: SqlConnection | undefined;
   let closed = false;
 
   const read = <T>(work: Work<T>): Promise<T> =>
-    turn.runExclusive(() => {
+    turn.runExclusive(async () => {
       if (closed) throw new Problem('This profile is no longer open');
+      connection ??= await connect(databases, profileId);
       return work(connection);
     });
 
@@ -58,7 +72,7 @@ function wrap(connection: SqlConnection, turn: Mutex): ProfileDatabase {
       turn.runExclusive(async () => {
         if (closed) return;
         closed = true;
-        await connection.close();
+        await connection?.close();
       }),
   };
 }
@@ -67,17 +81,7 @@ export function createProfileDatabases(databases: Databases): ProfileDatabases {
   // One turn for all profiles: a browser has too few file slots for several journals at once.
   const turn = new Mutex();
   return {
-    open: (profileId) =>
-      turn.runExclusive(async () => {
-        const connection = await databases.open(profileId);
-        try {
-          await transact(connection, migrate);
-        } catch (error) {
-          await connection.close();
-          throw error;
-        }
-        return wrap(connection, turn);
-      }),
+    open: (profileId) => openDatabase(databases, profileId, turn),
     remove: (profileId) => turn.runExclusive(() => databases.remove(profileId)),
   };
 }

@@ -46,17 +46,19 @@ export async function doubtServerCopies(sql: Sql): Promise<void> {
   await sql.exec('INSERT OR IGNORE INTO unconfirmed SELECT id FROM entries');
 }
 
-/** Drops the server's copies that a whole fresh download did not bring. Unsent work keeps its own. */
-export async function dropUnconfirmedCopies(sql: Sql): Promise<void> {
-  for (;;) {
-    const rows = await sql.query<{ id: string }>(
-      `SELECT u.entry_id AS id FROM unconfirmed u LEFT JOIN entries e ON e.id = u.entry_id
-       WHERE coalesce(e.status, 'synced') = 'synced' LIMIT ?`,
-      [PAGE],
-    );
-    if (rows.length === 0) return;
-    const ids = rows.map(({ id }) => id);
-    await updateRecords(sql, ids, (record) => ({ ...record, server: null }));
-    await sql.query(`DELETE FROM unconfirmed WHERE entry_id ${IN_LIST}`, [JSON.stringify(ids)]);
-  }
+/**
+ * Drops one page of the server's copies that a whole fresh download did not bring, and says whether
+ * more may remain. Unsent work keeps its own.
+ */
+export async function dropUnconfirmedCopies(sql: Sql): Promise<boolean> {
+  const rows = await sql.query<{ id: string }>(
+    `SELECT u.entry_id AS id FROM unconfirmed u LEFT JOIN entries e ON e.id = u.entry_id
+     WHERE coalesce(e.status, 'synced') = 'synced' LIMIT ?`,
+    [PAGE],
+  );
+  if (rows.length === 0) return false;
+  const ids = rows.map(({ id }) => id);
+  await updateRecords(sql, ids, (record) => ({ ...record, server: null }));
+  await sql.query(`DELETE FROM unconfirmed WHERE entry_id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return true;
 }

@@ -36,14 +36,16 @@ export async function refreshStaleEntries(sql: Sql): Promise<void> {
 
 /** Removes synced entries past `keepDays`, but for open workflow entries and those fetched today. */
 export async function ageOutEntries(sql: Sql, serverNow: number, phoneNow: number): Promise<void> {
+  // An entry is created before it is received, and that is the time with an index.
   await sql.query(
-    `DELETE FROM entries AS e
-     WHERE coalesce(status, 'synced') = 'synced'
-       AND coalesce(received_at, unixepoch(record ->> 'syncedAt') * 1000)
-         < ? - ${DAY} * (SELECT keep_days FROM applications WHERE id = e.application_id)
-       AND record ->> 'syncedAt' NOT BETWEEN ? AND ?
-       AND NOT EXISTS (SELECT 1 FROM workflow_states
-         WHERE application_id = e.application_id AND key = e.workflow_state AND open)`,
+    `DELETE FROM entries WHERE row IN (
+       SELECT e.row FROM (SELECT id, ? - ${DAY} * keep_days AS cutoff FROM applications) a
+       CROSS JOIN entries e ON e.application_id = a.id AND e.created_at < a.cutoff
+       WHERE coalesce(status, 'synced') = 'synced'
+         AND coalesce(received_at, unixepoch(record ->> 'syncedAt') * 1000) < a.cutoff
+         AND record ->> 'syncedAt' NOT BETWEEN ? AND ?
+         AND NOT EXISTS (SELECT 1 FROM workflow_states
+           WHERE application_id = a.id AND key = e.workflow_state AND open))`,
     [serverNow, toInstant(phoneNow - DAY), toInstant(phoneNow)],
   );
 }

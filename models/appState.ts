@@ -11,6 +11,8 @@ export interface ConnectionState {
   otherServer: boolean;
   /** The server's clock minus this phone's. */
   clockOffsetMs: number;
+  /** The epoch that any profile last heard of, which is how the others learn of a restore. */
+  epoch: string | null;
 }
 
 /** The download that precedes a sign-in or a switch. `total` is null until the first page. */
@@ -42,6 +44,8 @@ export interface UploadProgress {
 export interface UnsentWork {
   queued: number;
   drafts: number;
+  /** The profile's database cannot be read, so it may hold anything. */
+  unreadable?: true;
 }
 
 export interface ProfileSync {
@@ -64,6 +68,10 @@ const IDLE: ProfileSync = {
 
 export function syncOf(state: SyncState, profileId: string): ProfileSync {
   return state[profileId] ?? IDLE;
+}
+
+export function isAnyUnsent({ queued, drafts, unreadable }: UnsentWork): boolean {
+  return unreadable ?? queued + drafts > 0;
 }
 
 export function isLicensed({ server }: ConnectionState): boolean {

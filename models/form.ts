@@ -13,6 +13,8 @@ export const SKIP_REASON_FIELD: FieldDef = {
 };
 
 const TITLE_LENGTH = 120;
+// SQLite's text ends at a NUL, and garbles half an emoji.
+const GAPS = /[\s\p{Cc}\ud800-\udfff]+/gu;
 
 export function assetFieldOf(application: Application): FieldDef | undefined {
   return application.fieldDefs.find((field) => field.type === 'asset');
@@ -88,6 +90,6 @@ export function titleOf(
     filled.find((field) => field.type === 'text') ??
     filled.find((field) => field.type === 'asset');
   if (!source) return application.name;
-  const text = describeValue(source, values[source.key], decimalMark).trim().replace(/\s+/g, ' ');
+  const text = describeValue(source, values[source.key], decimalMark).replace(GAPS, ' ').trim();
   return text.length > TITLE_LENGTH ? `${[...text].slice(0, TITLE_LENGTH).join('')}…` : text;
 }

@@ -1,6 +1,6 @@
 import { failedAs, hasStatus } from '@/api/apiError';
 import type { ServerApi } from '@/api/serverApi';
-import { isLicensed, type UnsentWork } from '@/models/appState';
+import { isAnyUnsent, isLicensed, type UnsentWork } from '@/models/appState';
 import { MESSAGES } from '@/models/messages';
 import { Problem } from '@/models/problem';
 import { isProtected } from '@/models/profile';
@@ -103,7 +103,7 @@ export function createAccountService(core: Core, profiles: OpenProfiles): Accoun
       if (!discard) {
         await open.flushForms();
         const unsent = await open.unsentWork();
-        if (unsent.queued + unsent.drafts > 0) return unsent;
+        if (isAnyUnsent(unsent)) return unsent;
       }
       await alone(async () => {
         await registry.update(({ profiles: listed, activeId, leftovers }) => ({

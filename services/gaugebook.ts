@@ -41,6 +41,11 @@ export function createGaugebook(phone: Phone): Gaugebook {
     for (const { engine } of profiles.all()) void engine.sync({ ignoreBackoff });
   }
 
+  function syncInactive(): void {
+    const { activeId } = stores.profiles.getState();
+    for (const open of profiles.all()) if (open.profile().id !== activeId) void open.engine.sync();
+  }
+
   async function flushForms(): Promise<void> {
     await Promise.all(profiles.all().map((open) => open.flushForms()));
   }
@@ -58,6 +63,7 @@ export function createGaugebook(phone: Phone): Gaugebook {
         // Kept for a launch with no connection; the next check makes up for a failure here.
         if (state.server !== before.server) registry.update(() => ({})).catch(() => undefined);
         if (isLicensed(state) && !isLicensed(before)) syncAll(true);
+        if (state.epoch !== before.epoch) syncInactive();
       }),
     ];
   }

@@ -1,5 +1,6 @@
 import { v5 as uuidFromName } from 'uuid';
 import { ApiError } from '@/api/apiError';
+import { isAnyUnsent } from '@/models/appState';
 import { Problem } from '@/models/problem';
 import type { Profile } from '@/models/profile';
 import type { Session } from '@/models/protocol';
@@ -71,8 +72,7 @@ export async function enterSession(
     }
     if (isNew) await profiles.release(profile.id);
     const open = await profiles.open(profile);
-    const { queued, drafts } = await open.unsentWork();
-    if (isNew && queued + drafts === 0) {
+    if (isNew && !isAnyUnsent(await open.unsentWork())) {
       await core.registry.update(({ leftovers }) => ({ leftovers: [...leftovers, profile.id] }));
     }
     await open.session.renew(session.token);

@@ -36,13 +36,17 @@ export async function loadSession(core: Core, profileId: string): Promise<Profil
       ],
     }));
   }
-  hold(await device.secrets.get(tokenKey(profileId)));
+  // With a token that cannot be read, work goes on until the server is in reach to sign in again.
+  await device.secrets.get(tokenKey(profileId)).then(hold, () => undefined);
 
   return {
     async authorised(work, signal) {
       await requireOnline(core.monitor);
       const used = token;
-      if (!used) throw ApiError.refused(401, 'signed_out', 'Sign in again');
+      if (!used) {
+        hold(null);
+        throw ApiError.refused(401, 'signed_out', 'Sign in again');
+      }
       try {
         return await work(serverApi(core).session(used, signal));
       } catch (error) {

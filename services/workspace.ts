@@ -5,6 +5,7 @@ import { requeueRunning } from '@/db/queue';
 import { rememberAsset } from '@/db/recentAssets';
 import { syncOf, type UnsentWork } from '@/models/appState';
 import type { Profile } from '@/models/profile';
+import { isSameValue } from '@/models/values';
 import { type AssetProgress, downloadAssets } from '@/sync/assetDownload';
 import { anchorFeed } from '@/sync/changesDownload';
 import { downloadConfig } from '@/sync/configDownload';
@@ -45,10 +46,12 @@ export interface OpenProfile {
   close(): Promise<void>;
 }
 
+const UNREADABLE: UnsentWork = { queued: 0, drafts: 0, unreadable: true };
+
 export async function openProfile(core: Core, initial: Profile): Promise<OpenProfile> {
   const { id: profileId, userId } = initial;
   const session = await loadSession(core, profileId);
-  const db = await core.databases.open(profileId);
+  const db = core.databases.open(profileId);
   const editors = new Set<EntryEditor>();
   const closing = new AbortController();
   let profile = initial;
@@ -75,13 +78,12 @@ export async function openProfile(core: Core, initial: Profile): Promise<OpenPro
   });
 
   async function unsentWork(): Promise<UnsentWork> {
-    const unsent = await db.read(countUnsentWork);
+    const unsent = await db.read(countUnsentWork).catch(() => UNREADABLE);
     const shown = syncOf(core.stores.sync.getState(), profileId).unsent;
-    if (unsent.queued !== shown.queued || unsent.drafts !== shown.drafts)
-      reportSync(context, { unsent });
+    if (!isSameValue(unsent, shown)) reportSync(context, { unsent });
     return unsent;
   }
-  db.onCommit(() => void unsentWork().catch(() => undefined));
+  db.onCommit(() => void unsentWork());
   // On a full disk the app must still open; the engine sends running items like queued ones.
   await db.write(requeueRunning).catch(unsentWork);
 

@@ -7,5 +7,6 @@ export function createConnectionStore(): StoreApi<ConnectionState> {
     online: false,
     otherServer: false,
     clockOffsetMs: 0,
+    epoch: null,
   }));
 }

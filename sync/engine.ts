@@ -5,6 +5,7 @@ import { cancelBackoffs, requeueRunning, timeUntilDue } from '@/db/queue';
 import { isLicensed } from '@/models/appState';
 import { type Problem, toProblem } from '@/models/problem';
 import { MINUTE, SECOND } from '@/models/time';
+import { followRestore } from './changesDownload';
 import { type ProfileContext, reportSync } from './profileContext';
 import { createSyncPass } from './syncPass';
 
@@ -24,6 +25,7 @@ export interface EngineHooks {
   /** Runs `work` under the profile's token, once the server has been checked. */
   authorised(work: (api: SessionApi) => Promise<void>, signal: AbortSignal): Promise<void>;
   inForeground(): boolean;
+  /** Also after a sync that failed, or had nothing to do. */
   afterSync(): Promise<void>;
 }
 
@@ -41,6 +43,7 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
   async function syncOnce(signal: AbortSignal): Promise<void> {
     const urgent = ignoreBackoff;
     ignoreBackoff = false;
+    await followRestore(context);
     if (monitor.isDown() && !urgent) return;
     const due = await db.read((sql) => timeUntilDue(sql, clock.now()));
     // An inactive profile only drains its queue.
@@ -55,7 +58,6 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
     } finally {
       await db.write(requeueRunning);
     }
-    await hooks.afterSync();
   }
 
   async function problemFrom(error: unknown): Promise<Problem | null> {
@@ -79,7 +81,9 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
     running = new AbortController();
     // Set before as well as after, so that downloads still come during a very long upload.
     schedule(SYNC_INTERVAL);
-    const problem = await syncOnce(running.signal).then(() => null, problemFrom);
+    const problem = await syncOnce(running.signal)
+      .finally(hooks.afterSync)
+      .then(() => null, problemFrom);
     reportSync(context, { running: false, upload: null, problem });
     schedule(await timeUntilNextSync(problem));
   }
