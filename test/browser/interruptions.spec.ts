@@ -24,6 +24,21 @@ test('the app reopens with no connection, and its pending entry syncs later', as
   expect(site.entries(user).map(({ values }) => values.pressure)).toEqual([7, 8]);
 });
 
+test('a browser killed just after Save keeps the profile and the entry', async ({
+  site,
+  phone,
+}) => {
+  await startShift(site, phone);
+  await phone.goOffline();
+  await addEntry(phone, { Summary: 'Last reading', Pressure: '7' });
+
+  await phone.kill();
+  await phone.open();
+
+  await openApplication(phone, 'Gauge check');
+  await expect(row(phone, 'Last reading')).toContainText('Pending sync');
+});
+
 test('closing while typing leaves a draft with every value', async ({ site, phone }) => {
   await startShift(site, phone);
   await phone.tap('New entry');

@@ -21,7 +21,7 @@ export interface TestUser {
   password: string;
 }
 
-export interface AssetInput {
+interface AssetInput {
   code: string;
   name: string;
   area: string;

@@ -33,7 +33,7 @@ import {
 } from './siteControls';
 import { createSiteNetwork } from './siteNetwork';
 
-export interface TestSiteOptions {
+interface TestSiteOptions {
   organisation?: string;
   clock?: Clock;
   /** The web build to serve at /app/. */

@@ -64,6 +64,16 @@ export class Phone {
     return this.context.close();
   }
 
+  /** Ends this phone's own processes with no chance to write anything, as the system may. */
+  async kill() {
+    const browser = await this.context.browser()!.newBrowserCDPSession();
+    const { processInfo } = await browser.send('SystemInfo.getProcessInfo');
+    const closed = this.context.waitForEvent('close');
+    // Playwright starts each browser as the leader of a process group.
+    process.kill(-processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
+    await closed;
+  }
+
   async reopen() {
     await this.close();
     await this.open();

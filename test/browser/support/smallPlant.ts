@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { DefinitionInput, Membership } from '@/test/support/siteControls';
+import type { DefinitionInput, Membership, TestUser } from '@/test/support/siteControls';
 import type { TestSite } from '@/test/support/testSite';
 import type { Phone } from './phone';
 import { addProfile, expectHomeOf, openApplication, showTab, signIn } from './steps';
@@ -47,7 +47,7 @@ export async function sharePhone(site: TestSite, phone: Phone) {
 }
 
 /** Checks whose home screen it is, and that their register holds this one pump. */
-export async function expectActive(phone: Phone, user: Login, assetCode: string) {
+export async function expectActive(phone: Phone, user: TestUser, assetCode: string) {
   await showTab(phone, 'Applications');
   await expectHomeOf(phone, user);
   await phone.tap('Find an asset');

@@ -92,8 +92,14 @@ export async function editEntry(phone: Phone, title: string, typed: Record<strin
 
 /** The profile as the app stored it, for what no screen shows to the second. */
 export async function storedProfile(phone: Phone, { email }: Login) {
-  const stored = await phone.page.evaluate(() => localStorage.getItem('gaugebook.registry'));
-  const { profiles } = JSON.parse(stored!) as { profiles: Profile[] };
+  const stored = await phone.page.evaluate(async () => {
+    const resultOf = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('gaugebook-settings'));
+    const settings = database.transaction('settings').objectStore('settings');
+    return resultOf<string>(settings.get('gaugebook.registry'));
+  });
+  const { profiles } = JSON.parse(stored) as { profiles: Profile[] };
   return profiles.find((profile) => profile.email === email);
 }
 
