@@ -4,12 +4,12 @@ import { Button } from '@/components/ui/Button';
 import { formatAgo } from '@/components/ui/format';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSettled } from '@/components/ui/useSettled';
 import { useNow } from '@/context/useNow';
 import { withUnit } from '@/models/fieldRules';
 import { formatNumber, LOCAL_DECIMAL_MARK } from '@/models/numbers';
 
 import type { Slip } from './slips';
-import { useSettled } from './useSettled';
 
 interface Props {
   slip: Slip;

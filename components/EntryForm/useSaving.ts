@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useStackNavigation } from '@/components/routes';
 import { useAction } from '@/components/ui/useAction';
+import { useSettled } from '@/components/ui/useSettled';
 import { useGaugebook } from '@/context/GaugebookContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { savedValuesOf } from '@/models/entry';
@@ -12,7 +13,6 @@ import { isTouched, useOpenForm } from './FormContext';
 import { readEarlierReadings } from './ReadingsContext';
 import { findSlip, type Slip } from './slips';
 import { useRound } from './useRound';
-import { useSettled } from './useSettled';
 
 interface Saving {
   save(): void;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useSettled } from '@/components/EntryForm/useSettled';
 import { Button } from '@/components/ui/Button';
 import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/components/ui/useAction';
+import { useSettled } from '@/components/ui/useSettled';
 import { useGaugebook, useSyncOf } from '@/context/GaugebookContext';
 import { isLicensed, syncOf } from '@/models/appState';
 import { MESSAGES } from '@/models/messages';

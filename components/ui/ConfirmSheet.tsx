@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useSettled } from '@/components/EntryForm/useSettled';
-
 import { Button } from './Button';
 import { ProblemNotice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { useAction } from './useAction';
+import { useSettled } from './useSettled';
 
 interface Props extends SheetProps {
   message: string;

@@ -5,6 +5,7 @@ import { Input } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSettled } from '@/components/ui/useSettled';
 import { themedStyles } from '@/context/ThemeContext';
 import type { FieldDef } from '@/models/application';
 import { asText } from '@/models/fieldRules';
@@ -17,7 +18,6 @@ import { RADIUS, SPACE } from '@/styles/layout';
 import { TYPE } from '@/styles/typography';
 
 import { isTouched, useOpenForm } from '../FormContext';
-import { useSettled } from '../useSettled';
 import { LastReading } from './LastReading';
 import type { FieldProps } from './types';
 import { typingProps } from './typingProps';
