@@ -41,6 +41,8 @@ export function Input({
         placeholderTextColor={colors.secondary}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
+        // iOS brings a multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         {...rest}
         onFocus={(event) => {
           setFocused(true);
