@@ -11,8 +11,8 @@ export interface ConnectionState {
   otherServer: boolean;
   /** The server's clock minus this phone's. */
   clockOffsetMs: number;
-  /** The epoch that any profile last heard of, which is how the others learn of a restore. */
-  epoch: string | null;
+  /** The epoch that any profile last heard of, and when by the server's clock. A restore changes it. */
+  epoch: { id: string; heardAt: number } | null;
 }
 
 /** The download that precedes a sign-in or a switch. `total` is null until the first page. */
@@ -76,6 +76,11 @@ export function isAnyUnsent({ queued, drafts, unreadable }: UnsentWork): boolean
 
 export function isLicensed({ server }: ConnectionState): boolean {
   return server?.licenceStatus === 'valid';
+}
+
+/** As of the last check, so that no jump of the phone's own clock can move it. */
+export function lastServerTime({ server, clockOffsetMs }: ConnectionState): number {
+  return server ? Date.parse(server.checkedAt) + clockOffsetMs : 0;
 }
 
 export function isClockWrong({ clockOffsetMs }: ConnectionState): boolean {

@@ -2,13 +2,13 @@ import { ApiError } from '@/api/apiError';
 import { addAttachment } from '@/db/attachments';
 import { type CaptureTarget, readFact, writeFact } from '@/db/facts';
 import type { Capture } from '@/device/types';
+import { lastServerTime } from '@/models/appState';
 import { type UploadState, videoRefusal } from '@/models/media';
 import { Problem } from '@/models/problem';
 import type { MediaItem } from '@/models/values';
 import { createAdaptiveSize, MEDIA_PIECE_SIZE } from '@/sync/adaptiveSize';
 import { fetchPage } from '@/sync/pages';
 import type { ProfileContext } from '@/sync/profileContext';
-import { serverNow } from './housekeeping';
 import type { ProfileSession } from './session';
 
 // Phones' players tell a file's format by its name.
@@ -53,7 +53,8 @@ function register(
     localUri: fileNameOf(item),
     uploadState,
   };
-  return context.db.write((sql) => addAttachment(sql, attachment, serverNow(context)));
+  const storedAt = lastServerTime(context.stores.connection.getState());
+  return context.db.write((sql) => addAttachment(sql, attachment, storedAt));
 }
 
 export function requireWithinLimits(capture: Capture): void {

@@ -63,7 +63,7 @@ export function createGaugebook(phone: Phone): Gaugebook {
         // Kept for a launch with no connection; the next check makes up for a failure here.
         if (state.server !== before.server) registry.update(() => ({})).catch(() => undefined);
         if (isLicensed(state) && !isLicensed(before)) syncAll(true);
-        if (state.epoch !== before.epoch) syncInactive();
+        if (state.epoch?.id !== before.epoch?.id) syncInactive();
       }),
     ];
   }

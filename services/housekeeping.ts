@@ -1,17 +1,11 @@
 import { removeAttachments, spareAttachments } from '@/db/attachments';
+import { readFact } from '@/db/facts';
 import { ageOutEntries } from '@/db/upkeep';
 import { DAY, HOUR } from '@/models/time';
 import type { ProfileContext } from '@/sync/profileContext';
-import { connectedServer } from './core';
 
 const MEDIA_KEPT_FOR = 14 * DAY;
 const FILES_PER_RUN = 500;
-
-/** As of the last check. The phone's own clock may be wrong or jump, and must not decide what is old. */
-export function serverNow(context: ProfileContext): number {
-  const { clockOffsetMs } = context.stores.connection.getState();
-  return Date.parse(connectedServer(context).checkedAt) + clockOffsetMs;
-}
 
 /** Frees the space of old synced entries and files, at most hourly and never under an open form. */
 export function createHousekeeping(
@@ -22,11 +16,13 @@ export function createHousekeeping(
   let lastRun = -Infinity;
 
   return async () => {
-    if (!stores.connection.getState().online) return;
-    const now = serverNow(context);
+    const { epoch } = stores.connection.getState();
+    if (!epoch) return;
+    // Age counts only up to when the server last showed that no restore had lost anything.
+    const now = epoch.heardAt;
     if (Math.abs(now - lastRun) < HOUR) return;
     await db.write(async (sql) => {
-      if (isEditing()) return;
+      if ((await readFact(sql, 'feed'))?.epoch !== epoch.id || isEditing()) return;
       lastRun = now;
       // Files go first, since on a full disk even deleting a row needs room.
       const spare = await spareAttachments(sql, now - MEDIA_KEPT_FOR, FILES_PER_RUN);

@@ -9,6 +9,7 @@ import {
   storeServerCopies,
 } from '@/db/serverCopies';
 import { hasStaleEntries, refreshStaleEntries } from '@/db/upkeep';
+import { lastServerTime } from '@/models/appState';
 import type { Changes } from '@/models/protocol';
 import { createAdaptiveSize } from './adaptiveSize';
 import { downloadAssets } from './assetDownload';
@@ -36,7 +37,7 @@ async function restartFeed(
 /** Stores a page with its cursor, and says whether there is more to ask for. */
 function storePage({ db, clock, stores }: ProfileContext, page: Changes): Promise<boolean> {
   const { epoch, scope } = page;
-  stores.connection.setState({ epoch });
+  stores.connection.setState((state) => ({ epoch: { id: epoch, heardAt: lastServerTime(state) } }));
   return db.write(async (sql) => {
     const feed = await readFact(sql, 'feed');
     if (feed && (feed.epoch !== epoch || feed.scope !== scope)) {
@@ -53,8 +54,8 @@ function storePage({ db, clock, stores }: ProfileContext, page: Changes): Promis
 /** Acts on a restore that another profile noticed, since an inactive one downloads nothing. */
 export async function followRestore({ db, clock, stores }: ProfileContext): Promise<void> {
   const feed = await db.read((sql) => readFact(sql, 'feed'));
-  const { epoch } = stores.connection.getState();
-  if (feed && epoch !== null && epoch !== feed.epoch)
+  const epoch = stores.connection.getState().epoch?.id;
+  if (feed && epoch && epoch !== feed.epoch)
     await db.write((sql) => restartFeed(sql, feed, { ...feed, epoch }, clock.now()));
 }
 

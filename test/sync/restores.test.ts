@@ -1,4 +1,4 @@
-import { MINUTE } from '@/models/time';
+import { DAY, MINUTE } from '@/models/time';
 import { signOutUser } from '@/server/src/accounts/users';
 import { emailOf } from '@/test/simulation/plant';
 import { save, setScene } from './scene';
@@ -31,4 +31,21 @@ test('sign-out warns of what a restore lost, even where the session has ended', 
   await world.finish(phone.workspace().syncNow());
   const signingOut = phone.app.accounts.signOut(phone.profileOf('day').id, { discard: false });
   expect(await world.finish(signingOut)).toEqual({ queued: 1, drafts: 0 });
+});
+
+test('a phone that was away for weeks keeps its photos until it has heard of any restore', async () => {
+  const { world, phone, wait } = scene;
+  const backup = world.server.backUp();
+  await save(phone, { note: 'With a photo', files: [Buffer.alloc(10)] });
+  await wait();
+  phone.setOnline(false);
+  world.server.restore(backup);
+  signOutUser(world.server.site(), emailOf('day'));
+  world.clock.set(world.clock.now() + 20 * DAY);
+  phone.setOnline(true);
+  await wait();
+
+  await world.finish(phone.signIn('day'));
+  await wait();
+  expect(notesOnServer()).toEqual(['With a photo']);
 });
