@@ -1,4 +1,4 @@
-import { failedAs, hasStatus } from '@/api/apiError';
+import { ApiError, failedAs, hasStatus } from '@/api/apiError';
 import type { ServerApi } from '@/api/serverApi';
 import { isAnyUnsent, isLicensed, type UnsentWork } from '@/models/appState';
 import { MESSAGES } from '@/models/messages';
@@ -7,7 +7,7 @@ import { isProtected } from '@/models/profile';
 import type { Credentials, Session } from '@/models/protocol';
 import { requireOnline } from '@/sync/connectionMonitor';
 import { licenceInvalid } from './connection';
-import { type Core, serverApi } from './core';
+import { connectedServer, type Core, serverApi } from './core';
 import type { OpenProfiles } from './openProfiles';
 import { activateProfile, enterSession, prepareProfile } from './profileOpening';
 import { beginSingleSignOn, exchangeFrom } from './singleSignOn';
@@ -58,10 +58,19 @@ export function createAccountService(core: Core, profiles: OpenProfiles): Accoun
     if (!isLicensed(stores.connection.getState())) throw licenceInvalid();
   }
 
+  /** The user can change server during a slow sign-in, and its secrets must not follow them there. */
+  function requireStillConnectedTo(serverId: string): void {
+    if (stores.connection.getState().server?.id !== serverId) throw ApiError.cancelled();
+  }
+
   function signInBy(request: (server: ServerApi) => Promise<Session>): Promise<Outcome> {
     return alone(async (signal) => {
+      const { id } = connectedServer(core);
       await requireLicensedServer();
-      await enterSession(core, profiles, await request(serverApi(core)), signal);
+      requireStillConnectedTo(id);
+      const session = await request(serverApi(core));
+      requireStillConnectedTo(id);
+      await enterSession(core, profiles, session, signal);
       return 'done';
     });
   }

@@ -121,3 +121,22 @@ test('a sign-out that the app dies in is finished at the next launch', async () 
   await phone.launch();
   expect(phone.databases.stored.size).toBe(0);
 });
+
+test.each(['status', 'signIn'] as const)(
+  'a sign-in that waits on %s gives neither password nor token to a server chosen meanwhile',
+  async (call) => {
+    const { world, wait } = scene;
+    const phone = await world.addPhone();
+    failOnce(phone, call, { replyDelay: 10 * SECOND });
+    const signingIn = phone.signIn('night');
+    await wait();
+    await phone.app.connection.forgetServer();
+    world.server.site().db.exec("UPDATE site SET instance_id = 'another'");
+    phone.link.calls.length = 0;
+    await world.finish(phone.app.connection.connect('another.test'));
+
+    const outcome = await world.finish(signingIn);
+    expect(phone.link.calls.filter((made) => made.call !== 'status')).toEqual([]);
+    expect(outcome).toBe('cancelled');
+  },
+);
