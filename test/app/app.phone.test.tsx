@@ -95,10 +95,11 @@ test('a launch that fails says why, and can be tried again with its drafts intac
   screen.unmount();
 
   const claim = jest.spyOn(device, 'claimStorage');
-  jest.spyOn(device.databases, 'open').mockRejectedValueOnce(new Error('ENOSPC'));
+  const reading = jest.spyOn(device.settings, 'get').mockRejectedValue(new Error('ENOSPC'));
   await launch();
   expect(await screen.findByText('This phone is out of storage')).toBeOnTheScreen();
 
+  reading.mockRestore();
   await tap('Try again');
   await tap(/Drafts/);
   expect(await screen.findByText('Half done')).toBeOnTheScreen();
