@@ -16,7 +16,7 @@ export interface ConnectionState {
 }
 
 /** The download that precedes a sign-in or a switch. `total` is null until the first page. */
-export interface Opening {
+interface Opening {
   displayName: string;
   done: number;
   total: number | null;
@@ -30,7 +30,7 @@ export interface ProfilesState {
   opening: Opening | null;
 }
 
-export interface UploadProgress {
+interface UploadProgress {
   entryId: string;
   attachmentId: string;
   kind: MediaKind;

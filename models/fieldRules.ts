@@ -4,7 +4,7 @@ import { type DecimalMark, formatNumber, parseNumber } from './numbers';
 import { DAY, toInstant } from './time';
 import { assetValueSchema, instantSchema, locationValueSchema, mediaValueSchema } from './values';
 
-export const DEFAULT_MAX_LENGTH = 4000;
+const DEFAULT_MAX_LENGTH = 4000;
 
 export interface RuleContext {
   now: number;

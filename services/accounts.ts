@@ -12,7 +12,7 @@ import type { OpenProfiles } from './openProfiles';
 import { activateProfile, enterSession, prepareProfile } from './profileOpening';
 import { beginSingleSignOn, exchangeFrom } from './singleSignOn';
 
-export type Outcome = 'done' | 'cancelled' | 'needsSignIn';
+type Outcome = 'done' | 'cancelled' | 'needsSignIn';
 
 /** Progress shows in the profiles store's `opening`. A failure leaves the active profile as it was. */
 export interface AccountService {

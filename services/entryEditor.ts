@@ -1,6 +1,6 @@
 import { writeFact } from '@/db/facts';
 import { rememberAsset } from '@/db/recentAssets';
-import type { Capture } from '@/device/types';
+import type { Capture, LocationFailure } from '@/device/types';
 import { isLicensed } from '@/models/appState';
 import { isCreated } from '@/models/entry';
 import { withDraft, withSave } from '@/models/entryEdits';
@@ -8,7 +8,7 @@ import { assetFieldOf, assetOf, SKIP_REASON_FIELD } from '@/models/form';
 import { MAX_ATTACHMENTS, mediaIn, TOO_MANY_ATTACHMENTS } from '@/models/media';
 import { MESSAGES } from '@/models/messages';
 import { Problem } from '@/models/problem';
-import type { MediaKind, Values } from '@/models/values';
+import type { LocationStamp, MediaKind, Values } from '@/models/values';
 import type { ProfileContext } from '@/sync/profileContext';
 import { requireWithinLimits, storeCapture } from './attachments';
 import { createAutosave } from './autosave';
@@ -30,6 +30,8 @@ export interface EntryEditor extends OpenedEntry {
   /** Stores the draft, then opens the camera. A second call meanwhile gives `cancelled`. */
   capture(fieldKey: string, kind: MediaKind): Promise<Capture | 'cancelled' | 'denied'>;
   keep(fieldKey: string, capture: Capture): Promise<void>;
+  /** Fills a location field with where the phone is now. `precise` asks for GPS. */
+  locate(fieldKey: string, options: { precise: boolean }): Promise<LocationStamp | LocationFailure>;
   /** Stores any typing that is not stored yet. */
   flush(): Promise<void>;
   /** Flushes, and lets go of the form. */
@@ -51,6 +53,7 @@ export function createEntryEditor(
   const autosave = createAutosave(opened, form, writeEntry, clock);
   const inputs = (): Values => form.store.getState().inputs;
   let capturing = false;
+  let closed = false;
 
   function reasonNotToSave(): string | null {
     if (!isLicensed(stores.connection.getState())) return MESSAGES.licenceInvalid;
@@ -129,7 +132,17 @@ export function createEntryEditor(
       form.set(fieldKey, [...mediaIn({ held: inputs()[fieldKey] }), item]);
       await autosave.flushOrWarn();
     },
+    async locate(fieldKey, options) {
+      const fix = await device.locate(options);
+      if (typeof fix === 'string') return fix;
+      // A position that arrives after Save must not start a draft behind the user's back.
+      if (!closed) form.set(fieldKey, fix);
+      return { ...fix, entryId, fieldKey };
+    },
     flush: autosave.flush,
-    close: () => autosave.flush().finally(events.onClose),
+    close() {
+      closed = true;
+      return autosave.flush().finally(events.onClose);
+    },
   };
 }

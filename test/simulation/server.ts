@@ -30,8 +30,6 @@ export interface Exchange {
   result: OperationResult;
 }
 
-export type Server = ReturnType<typeof startServer>;
-
 /** The real server's logic and SQL, in memory and without HTTP. */
 export function startServer(plant: Plant, clock: Clock) {
   function boot(database: Buffer, durable: Map<string, Uint8Array>) {

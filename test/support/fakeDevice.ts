@@ -44,8 +44,6 @@ function signal(value: boolean, reportAtOnce: boolean) {
   };
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 /** A phone's hardware in memory. What it stores outlives any app that is started on it. */
 export function createFakeDevice(overrides: Partial<Device> = {}) {
   const folders = new Map<string, Map<string, Uint8Array>>();

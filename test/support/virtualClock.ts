@@ -1,7 +1,7 @@
 import type { Clock } from '@/models/time';
 
 /** Lets everything that waits on nothing but promises run to its end. */
-export const settle = () => new Promise<void>((resolve) => setImmediate(resolve));
+const settle = () => new Promise<void>((resolve) => setImmediate(resolve));
 
 export type VirtualClock = ReturnType<typeof createVirtualClock>;
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { formatDateTime } from '@/components/ui/format';
@@ -10,6 +10,7 @@ import type { LocationFailure } from '@/device/types';
 import { MESSAGES } from '@/models/messages';
 import { locationValueSchema } from '@/models/values';
 
+import { useOpenForm } from '../FormContext';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './types';
 
@@ -30,24 +31,15 @@ const FAILURES: Record<LocationFailure, { title: string; detail: string }> = {
 
 export function LocationField({ field, value, error, readOnly, onChange }: FieldProps): ReactNode {
   const { device } = useGaugebook();
+  const { editor } = useOpenForm();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
   const stamp = locationValueSchema.safeParse(value).data;
-
-  // A position that arrives after Save must not start a draft behind the user's back.
-  const shown = useRef(false);
-  useEffect(() => {
-    shown.current = true;
-    return () => {
-      shown.current = false;
-    };
-  }, []);
 
   const locate = useAction(async (precise: boolean) => {
     setFailure(null);
     onChange(value);
-    const result = await device.locate({ precise });
+    const result = await editor.locate(field.key, { precise });
     if (typeof result === 'string') setFailure(result);
-    else if (shown.current) onChange(result);
   });
   const settings = useAction(async () => device.openSettings?.(), showProblem);
 
