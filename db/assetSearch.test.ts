@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { AssetRow } from '@/models/asset';
 import { registerOf } from '@/test/support/assetRegister';
 import { searchAssets } from './assetSearch';
