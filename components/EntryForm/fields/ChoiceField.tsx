@@ -6,7 +6,7 @@ import { isEmpty } from '@/models/values';
 import { SPACE } from '@/styles/layout';
 
 import { useOpenForm } from '../FormContext';
-import { useSettled } from '../useSettled';
+import { useSettled } from '@/components/ui/useSettled';
 import { ChoiceDropdown } from './ChoiceDropdown';
 import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
