@@ -32,7 +32,7 @@ export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNo
               <HeaderText variant="heading" numberOfLines={1}>
                 {name}
               </HeaderText>
-              <View role="img" aria-label="Profile menu">
+              <View role="img" aria-label="Profile menu" collapsable={false}>
                 <Icon name="chevron-down" size={18} color="onBrand" />
               </View>
             </View>

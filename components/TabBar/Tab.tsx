@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -27,7 +27,8 @@ export function Tab({ label, icon, count, selected, onPress }: Props): ReactNode
 
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab, and would not say that it can be pressed.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={count > 0 ? `${label}, ${count} waiting` : label}
       aria-selected={selected}
       onPress={onPress}

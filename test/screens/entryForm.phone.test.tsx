@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { configure, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
 import { EntryFormScreen } from '@/components/EntryForm/EntryFormScreen';
 import { typingProps } from '@/components/EntryForm/fields/typingProps';
@@ -101,14 +102,50 @@ test('a photo recovered at launch is offered for keeping', async () => {
 
 test('a refused camera leads to the system settings', async () => {
   const openSettings = jest.fn(async () => undefined);
-  const { openForm } = await signedInPhone({
-    openSettings,
-    camera: { capture: async () => 'denied', recoverCapture: async () => null },
-  });
+  const { device, openForm } = await signedInPhone({ openSettings });
+  device.camera.capture = async () => 'denied';
   await openForm();
   await tap('Photo');
   await tap('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a capture that is retaken, dropped or refused is erased', async () => {
+  const { device, openForm } = await signedInPhone();
+  await openForm();
+  await tap('Photo');
+  await screen.findByText('Keep this photo?');
+  const [first] = device.cache.keys();
+  await tap('Retake');
+  await waitFor(() => expect(device.cache.has(first!)).toBe(false));
+  expect(device.cache.size).toBe(1);
+  await tap('Close');
+
+  const video = device.captureOf(new Uint8Array(9), 'video');
+  device.camera.capture = async () => ({ ...video, durationMs: 90_000 });
+  await tap('Video');
+  await screen.findByText('A video can be at most 60 seconds long');
+  expect(device.cache.size).toBe(0);
+});
+
+test('a question over the photo viewer shares its modal on iOS', async () => {
+  await (await signedInPhone()).openForm();
+  for (const button of ['Photo', 'Keep', 'Photo 1, Pending', 'Remove photo']) await tap(button);
+  expect(screen.getByText('Remove this photo?')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+
+  await tap('Cancel');
+  expect(screen.queryByText('Remove this photo?')).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+});
+
+test("under VoiceOver alone, a dropdown's options stand in the form", async () => {
+  const screenReader = jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+  await (await signedInPhone()).openForm();
+  screenReader.mockResolvedValue(false);
+  await waitFor(() =>
+    expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0),
+  );
 });
 
 test('leaving asks first while the draft cannot be stored', async () => {

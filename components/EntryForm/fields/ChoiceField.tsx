@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { useSettled } from '@/components/ui/useSettled';
 import { isEmpty } from '@/models/values';
 import { SPACE } from '@/styles/layout';
 
 import { useOpenForm } from '../FormContext';
-import { useSettled } from '@/components/ui/useSettled';
 import { ChoiceDropdown } from './ChoiceDropdown';
 import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
+import { useVoiceOver } from './useVoiceOver';
 
 function optionsIn(value: unknown): string[] {
   return [value]
@@ -26,7 +27,8 @@ export function ChoiceField(props: FieldProps): ReactNode {
 
   // Tapping the chosen button takes an optional answer back, which a double tap must not do.
   const settled = useSettled(value, value) === value;
-  const buttons = field.display === 'buttons';
+  // The dropdown library makes its whole list one element, inside which VoiceOver cannot move.
+  const buttons = useVoiceOver() || field.display === 'buttons';
   const mayClear = buttons && settled && !field.required;
 
   function toggle(option: string): void {
