@@ -1,6 +1,7 @@
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -21,6 +22,18 @@ const KINDS = {
   single: { group: 'radiogroup', role: 'radio', on: 'check-circle', off: 'circle' },
   multiple: { group: 'group', role: 'checkbox', on: 'check-square', off: 'square' },
 } as const;
+
+/** The library ignores the system's bars, and on a tablet squeezes its list in below the box. */
+function usePlacement({ fullHeight }: { fullHeight: boolean }): ViewStyle {
+  const { top, bottom } = useSafeAreaInsets();
+  const room = useSafeAreaFrame().height - top - bottom - 2 * SPACE.lg;
+  return {
+    position: 'absolute',
+    bottom: bottom + SPACE.lg,
+    minHeight: fullHeight ? room : 0,
+    maxHeight: room,
+  };
+}
 
 interface Props extends FieldProps {
   options: string[];
@@ -43,6 +56,8 @@ export function ChoiceDropdown({
   const [typed, setTyped] = useState('');
   const kind = KINDS[field.multiple ? 'multiple' : 'single'];
   const searchable = options.length > MOST_WITHOUT_SEARCH;
+  // At full height, the matches of a search stay above the keyboard.
+  const placement = usePlacement({ fullHeight: searchable });
   const wanted = compactCode(typed);
   const matching = wanted
     ? options.filter((option) => compactCode(option).includes(wanted))
@@ -81,8 +96,7 @@ export function ChoiceDropdown({
       backgroundColor={colors.scrim}
       placeholderStyle={styles.hidden}
       selectedTextStyle={styles.hidden}
-      // At full height, the matches of a search stay above the keyboard.
-      containerStyle={[styles.panel, searchable && styles.grow]}
+      containerStyle={[styles.panel, placement]}
       flatListProps={{
         role: kind.group,
         accessibilityLabel: field.label,
@@ -156,7 +170,6 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   grow: { flex: 1 },
   panel: {
-    marginVertical: SPACE.xxl,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderColor: colors.border,
