@@ -44,7 +44,9 @@ export function NumberField(props: FieldProps): ReactNode {
   const { field, value, error, readOnly, inputRef, onChange } = props;
   const styles = useStyles();
   const { editor, params, spotlight } = useOpenForm();
-  const [autoFocus] = useState(() => !!params.round && !readOnly && isFirstToRead(editor, field));
+  const [autoFocus, setAutoFocus] = useState(
+    () => !!params.round && !readOnly && isFirstToRead(editor, field),
+  );
 
   const text =
     typeof value === 'number' ? formatNumber(value, LOCAL_DECIMAL_MARK) : asText(value ?? '');
@@ -75,6 +77,8 @@ export function NumberField(props: FieldProps): ReactNode {
         inputMode="decimal"
         enterKeyHint="next"
         autoFocus={autoFocus}
+        // iOS builds the input anew when its page scrolls back in, and would focus it again.
+        onFocus={() => setAutoFocus(false)}
         // Browsers do not know `submitBehavior`, which replaces this on phones.
         blurOnSubmit={false}
         onSubmitEditing={moveToNextNumber}
