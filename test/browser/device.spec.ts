@@ -1,8 +1,19 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from './support/fixtures';
+import { openCamera } from './support/forms';
 import type { Phone } from './support/phone';
 import { photoOnServer } from './support/photos';
-import { addOperator, GAUGE_CHECK } from './support/smallPlant';
-import { openApplication, row, save, signIn } from './support/steps';
+import { addOperator, GAUGE_CHECK, startShift } from './support/smallPlant';
+import {
+  addEntry,
+  addProfile,
+  openApplication,
+  row,
+  save,
+  signIn,
+  tapOnProfile,
+} from './support/steps';
+import { videoFiles } from './support/videos';
 
 /** An EXIF segment whose one tag says "turn a quarter clockwise". */
 const ON_ITS_SIDE = 'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000';
@@ -17,7 +28,7 @@ async function sidewaysPhoto({ page }: Phone, size: { width: number; height: num
 }
 
 async function choosePhoto(phone: Phone, buffer: Buffer) {
-  const [camera] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap('Photo')]);
+  const camera = await openCamera(phone, 'Photo');
   await camera.setFiles({ name: 'image.jpg', mimeType: 'image/jpeg', buffer });
 }
 
@@ -68,6 +79,54 @@ test('a damaged photo is refused, and a small one is turned but not enlarged', a
   await expect.poll(() => site.entries(user)).toHaveLength(1);
   const photo = await photoOnServer(site, phone, site.entries(user)[0]!);
   expect(photo).toMatchObject({ width: 480, height: 640 });
+});
+
+test('a WebM that states no duration is measured all the same', async ({ site, phone }) => {
+  await startShift(site, phone);
+  const { short, tooLong } = await videoFiles(phone);
+  async function chooseWithoutDuration(file: string) {
+    const buffer = readFileSync(file);
+    // Turns the four-byte Duration element into padding of the same length.
+    buffer.write('ec4004', buffer.indexOf('448984', 0, 'hex'), 'hex');
+    const camera = await openCamera(phone, 'Video');
+    await camera.setFiles({ name: 'clip.webm', mimeType: 'video/webm', buffer });
+  }
+  await phone.tap('New entry');
+
+  await chooseWithoutDuration(tooLong);
+  await phone.sees('A video can be at most 60 seconds long');
+  await chooseWithoutDuration(short);
+  await phone.sees('Keep this video?');
+});
+
+test('a page closed mid-transaction blocks no other profile in a full browser', async ({
+  site,
+  phone,
+}) => {
+  const night = await addOperator(site, 'Night Operator');
+  await signIn(phone, night);
+  for (const name of ['Inspector', 'Technician', 'Fitter', 'Day Operator']) {
+    await addProfile(phone, await addOperator(site, name));
+  }
+  // Keeps from SQLite's worker the commit that would end the first write of a download.
+  await phone.page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    let written = false;
+    Worker.prototype.postMessage = function (message) {
+      const sql: string = message.data.source ?? '';
+      written ||= sql.includes('CREATE TABLE');
+      if (written && sql === 'COMMIT') document.title = 'Mid-transaction';
+      else post.call(this, message);
+    };
+  });
+  await tapOnProfile(phone, night, 'Switch');
+  await expect(phone.page).toHaveTitle('Mid-transaction');
+
+  await phone.reopen();
+
+  await openApplication(phone, GAUGE_CHECK.name);
+  await addEntry(phone, { Summary: 'After the cut', Pressure: '5' });
+  await expect(row(phone, 'After the cut')).toContainText('Synced');
 });
 
 test('a time in the repeated hour outlasts an edit of another field', async ({ site, phone }) => {
