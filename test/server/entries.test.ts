@@ -22,6 +22,23 @@ test('a repeat gets its first answer, though the entry and the rights have chang
   expect(findEntry(site, first.id)).toMatchObject({ version: 2, values: { pressure: 2 } });
 });
 
+test('values are stored once, however many answers have held them', async () => {
+  const { site, readings, day, night, send, write } = await memorySite();
+  const first = write(day, createOf(readings, { extra: 'Only once' }));
+  const late = updateOf({ ...first, opId: 'older' }, {});
+  const [conflict] = send(night, late);
+  write(day, updateOf(first, {}));
+
+  expect(conflict).toMatchObject({ status: 409, entry: first });
+  expect(send(night, late)).toEqual([conflict]);
+  expect(
+    site.db
+      .serialize()
+      .toString('latin1')
+      .match(/Only once/g),
+  ).toHaveLength(1);
+});
+
 test("somebody else's opId or entry id reveals nothing", async () => {
   const { requests, readings, day, night, send, write } = await memorySite();
   const create = createOf(requests, { pressure: 1 });

@@ -8,18 +8,21 @@ const SELECT_ENTRY = `
   SELECT json_object(
     'id', e.id, 'serverId', CAST(number AS TEXT), 'applicationId', application_id,
     'version', version, 'opId', op_id, 'configVersion', config_version,
-    'values', json(field_values), 'workflowState', e.workflow_state,
+    'values', json(field_values), 'workflowState', v.workflow_state,
     'createdBy', ${person('created_by')}, 'updatedBy', ${person('written_by')},
     'createdAt', created_at, 'updatedAt', captured_at, 'receivedAt', received_at
   )
-  FROM entries AS e JOIN entry_versions AS v ON v.sequence = e.sequence AND entry_number = number`;
+  FROM entries AS e JOIN entry_versions AS v ON entry_number = number`;
 
 export function findEntry(site: Site, id: string): ServerEntry | undefined {
-  const json = site.sql<string>(`${SELECT_ENTRY} WHERE e.id = ?`).pluck().get(id);
+  const json = site
+    .sql<string>(`${SELECT_ENTRY} WHERE e.id = ? AND v.sequence = e.sequence`)
+    .pluck()
+    .get(id);
   return json === undefined ? undefined : (JSON.parse(json) as ServerEntry);
 }
 
-/** The entry whose latest version has this sequence, as JSON text. */
+/** An entry as the change with this sequence left it, as JSON text. */
 export function entryJsonAt(site: Site, sequence: number): string {
   return site.sql(`${SELECT_ENTRY} WHERE v.sequence = ?`).pluck().get(sequence) as string;
 }

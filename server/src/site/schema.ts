@@ -95,13 +95,15 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX entry_versions_by_receipt ON entry_versions (received_at);
 
+  -- "sequence" stands for the entry that an answer held.
   CREATE TABLE answers (
     user_id TEXT NOT NULL REFERENCES users,
     kind TEXT NOT NULL,
     op_id TEXT NOT NULL,
     answer TEXT NOT NULL,
+    sequence INTEGER REFERENCES entry_versions,
     PRIMARY KEY (user_id, kind, op_id)
-  ) STRICT;
+  ) STRICT, WITHOUT ROWID;
 
   -- "touched_at" becomes null once an entry holds the file, which is then kept for good.
   CREATE TABLE uploads (
