@@ -1,7 +1,8 @@
 import { DAY, MINUTE } from '@/models/time';
-import { signOutUser } from '@/server/src/accounts/users';
-import { emailOf } from '@/test/simulation/plant';
-import { save, setScene } from './scene';
+import { addUser, signOutUser, updateUser } from '@/server/src/accounts/users';
+import { setGrant } from '@/server/src/applications/grants';
+import { ALL_RIGHTS, emailOf } from '@/test/simulation/plant';
+import { entries, save, setScene } from './scene';
 
 const scene = setScene();
 const notesOnServer = () => scene.world.server.entriesFor('day').map(({ values }) => values.note);
@@ -48,4 +49,35 @@ test('a phone that was away for weeks keeps its photos until it has heard of any
   await world.finish(phone.signIn('day'));
   await wait();
   expect(notesOnServer()).toEqual(['With a photo']);
+});
+
+test('an account that a restore lost finds its work when it is added again', async () => {
+  const { world, phone, wait } = scene;
+  const email = 'relief@plant.test';
+  async function addAndSignIn() {
+    await addUser(world.server.site(), { email, displayName: 'relief' });
+    setGrant(world.server.site(), email, 'log', ALL_RIGHTS);
+    await world.finish(phone.app.accounts.signIn({ email, password: 'unchecked' }));
+  }
+  const backup = world.server.backUp();
+  await addAndSignIn();
+  await save(phone, { note: 'Synced' });
+  await wait();
+  world.server.restore(backup);
+  await save(phone, { note: 'Queued' });
+  await wait();
+
+  await addAndSignIn();
+  await wait();
+  expect(notesOnServer()).toEqual(['Synced', 'Queued']);
+});
+
+test("a new account under somebody's former email gets a profile of its own", async () => {
+  const { world, phone, wait } = scene;
+  await save(phone, { note: 'Private' }, { applicationId: 'diary' });
+  await updateUser(world.server.site(), emailOf('day'), { email: 'renamed@plant.test' });
+  await addUser(world.server.site(), { email: emailOf('day'), displayName: 'successor' });
+  await world.finish(phone.signIn('day'));
+  await wait();
+  expect([phone.profiles().profiles.length, await entries(phone)]).toEqual([2, []]);
 });

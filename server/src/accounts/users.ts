@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { Problem } from '@/models/problem';
 import { credentialsSchema } from '@/models/protocol';
+import { tagOf } from '@/server/src/digest';
 import type { Site } from '@/server/src/site/site';
+import { siteState } from '@/server/src/site/siteSql';
 import { groupName } from './groups';
 import { hashPassword } from './passwords';
 import { deleteSessionsOf } from './sessionsSql';
-import { findUserByEmail, storePasswordHash, storeUser, type User } from './usersSql';
+import { findUserByEmail, findUserById, storePasswordHash, storeUser, type User } from './usersSql';
 
 export interface NewUser extends Pick<User, 'email' | 'displayName'> {
   /** An account without one can only use single sign-on. */
@@ -69,10 +70,19 @@ export function requireUser(site: Site, email: string): User {
   return user;
 }
 
+/** Derived, so that an account added again after a restore finds the work that phones hold for it. */
+function idFor(site: Site, email: string): string {
+  let id = tagOf([siteState(site).instanceId, checked(emailSchema, email)]);
+  while (findUserById(site, id)) id = tagOf(id);
+  return id;
+}
+
 export async function addUser(site: Site, { password, ...details }: NewUser): Promise<User> {
   const passwordHash = await hashIfGiven(password);
-  const blank = { ...details, id: randomUUID(), groups: [], areas: [], disabled: false };
-  return site.write(() => save(site, blank, details, passwordHash));
+  const blank = { ...details, groups: [], areas: [], disabled: false };
+  return site.write(() =>
+    save(site, { ...blank, id: idFor(site, details.email) }, details, passwordHash),
+  );
 }
 
 /** A new password, or being disabled, ends the user's sessions. */
