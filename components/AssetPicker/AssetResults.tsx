@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { ScreenList } from '@/components/ui/Screen';
@@ -58,7 +58,7 @@ export function AssetResults({ query, onAsset }: Props): ReactNode {
       data={data}
       keyExtractor={(row) => (typeof row === 'string' ? row : `asset ${row.id}`)}
       contentContainerStyle={styles.list}
-      ListEmptyComponent={<>{emptyState()}</>}
+      ListEmptyComponent={<View>{emptyState()}</View>}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <Text role="heading" variant="section" color="secondary" style={styles.heading}>
