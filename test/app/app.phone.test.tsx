@@ -105,3 +105,25 @@ test('a launch that fails says why, and can be tried again with its drafts intac
   expect(await screen.findByText('Half done')).toBeOnTheScreen();
   expect(claim).toHaveBeenCalledTimes(1);
 });
+
+test('a damaged profile says why, and can be signed out after a warning', async () => {
+  const { device, launch, wait, tap, signIn, startEntry } = await installedApp();
+  await startEntry('Seal weeping');
+  await tap('Save');
+  screen.unmount();
+
+  const { open } = device.databases;
+  device.databases.open = () => Promise.reject(new Error('file is not a database'));
+  await launch();
+  expect(screen.getAllByText(/This profile’s data is damaged/)[0]).toBeOnTheScreen();
+  await tap(/Profile menu/);
+  await tap('Sign out');
+  await wait();
+  expect(screen.getByText('Work that cannot be read would be lost')).toBeOnTheScreen();
+  await tap('Discard and sign out');
+
+  device.databases.open = open;
+  await signIn();
+  await tap(/Shift log/);
+  expect(await screen.findByRole('button', { name: /Seal weeping/ })).toBeOnTheScreen();
+});
