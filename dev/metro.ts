@@ -29,7 +29,13 @@ export async function startMetro(): Promise<Metro> {
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--localhost', '--port', String(port)],
     {
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // Or Expo downloads its phone debugger, and announces itself on the local network.
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
