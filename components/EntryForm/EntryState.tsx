@@ -27,7 +27,7 @@ import { useStoredRecord } from './useStoredRecord';
 export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode {
   const navigation = useStackNavigation();
   const now = useNow();
-  const { editor } = useOpenForm();
+  const { editor, comments } = useOpenForm();
   const stored = useStoredRecord();
   const status = statusOf(stored);
   const edited = useFormStore(({ inputs }) => changedKeys(editor.values, inputs).length > 0);
@@ -69,6 +69,7 @@ export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode 
           application={editor.application}
           shown={shown}
           edited={edited}
+          comments={comments}
           onReload={reload.run}
         />
       )}

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import type { StackRoutes } from '@/components/routes';
+import type { UnsentComments } from '@/components/Workflow/unsentComments';
 import type { EntryEditor } from '@/services/entryEditor';
 import type { FormState } from '@/services/formState';
 
@@ -16,6 +17,7 @@ export interface OpenForm {
   editor: EntryEditor;
   params: FormParams;
   spotlight: Spotlight;
+  comments: UnsentComments;
   /** Who changed the entry, where this opening replaced an outdated one. */
   updatedBy?: string;
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { createUnsentComments } from '@/components/Workflow/unsentComments';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { statusOf } from '@/models/entry';
 import { toProblem, type Problem } from '@/models/problem';
@@ -32,6 +33,7 @@ function successor(before: OpenForm | null, editor: EntryEditor, params: FormPar
     editor,
     params,
     spotlight: createSpotlight(params.interrupted?.fieldKey),
+    comments: before?.editor.entryId === editor.entryId ? before.comments : createUnsentComments(),
   };
 }
 

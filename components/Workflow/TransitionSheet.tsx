@@ -14,20 +14,23 @@ import { workflowStateOf } from '@/models/workflow';
 interface Props {
   application: Application;
   transition: Transition;
+  comment: string;
   take: Action<[Transition, comment: string]>;
   /** Stands in for the button while the transition cannot be taken. */
   obstacle: ReactNode;
+  onComment(text: string): void;
   onClose(): void;
 }
 
 export function TransitionSheet({
   application,
   transition,
+  comment,
   take,
   obstacle,
+  onComment,
   onClose,
 }: Props): ReactNode {
-  const [comment, setComment] = useState('');
   const [tried, setTried] = useState(false);
   const lacksComment = transition.needsComment && isEmpty(comment);
   const target = workflowStateOf(application, transition.to);
@@ -52,7 +55,7 @@ export function TransitionSheet({
         autoFocus={transition.needsComment}
         maxLength={LIMITS.commentLength}
         value={comment}
-        onChangeText={setComment}
+        onChangeText={onComment}
       />
       {obstacle || (
         <>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -20,9 +21,11 @@ import { isOpenState, openTransitions } from '@/models/workflow';
 import { SPACE } from '@/styles/layout';
 
 import { ChangedMeanwhile } from './ChangedMeanwhile';
+import { Comment } from './Comment';
 import { LastComment } from './LastComment';
 import { StateTag } from './StateTag';
 import { TransitionSheet } from './TransitionSheet';
+import type { UnsentComments } from './unsentComments';
 
 interface Props {
   application: Application;
@@ -30,6 +33,7 @@ interface Props {
   shown: ServerEntry;
   /** Whether the form holds typing, which may not be stored yet. */
   edited: boolean;
+  comments: UnsentComments;
   /** Opens the form again on the entry as it now is. */
   onReload(): void;
 }
@@ -47,9 +51,10 @@ function blockOf(connection: ConnectionState, status: EntryStatus): string | nul
   return connection.online ? STATUS_BLOCKS[status] : 'Changing the state needs a connection.';
 }
 
-function Panel({ application, shown, edited, onReload }: Props): ReactNode {
+function Panel({ application, shown, edited, comments, onReload }: Props): ReactNode {
   const workspace = useWorkspace();
   const [chosen, setChosen] = useState<Transition | null>(null);
+  const typed = useStore(comments);
   const { data, problem } = useQuery(
     async (sql) => ({
       entry: await entryById(sql, shown.id),
@@ -59,13 +64,15 @@ function Panel({ application, shown, edited, onReload }: Props): ReactNode {
   );
   const take = useAction(async ({ key }: Transition, comment: string) => {
     await workspace.transition(shown, key, comment);
+    comments.setState({}, true);
     reload();
   });
   const status = edited ? 'draft' : (data?.entry?.status ?? 'synced');
   const block = useConnection((connection) => blockOf(connection, status));
 
-  function close(): void {
+  function cancel({ key }: Transition): void {
     setChosen(null);
+    comments.setState({ [key]: undefined });
     take.clearProblem();
   }
   function reload(): void {
@@ -97,6 +104,13 @@ function Panel({ application, shown, edited, onReload }: Props): ReactNode {
       {shown.version > 1 && <LastComment application={application} shown={shown} />}
       <ProblemNotice problem={problem} />
       {!chosen && changed}
+      {!chosen &&
+        application.workflow?.transitions.map(({ key, label }) => {
+          const text = typed[key];
+          return (
+            !!text && <Comment key={key} text={text} byline={`Not sent. Kept for “${label}”.`} />
+          );
+        })}
       {transitions.length > 0 && (
         <ButtonRow>
           {transitions.map((transition, index) => (
@@ -119,9 +133,11 @@ function Panel({ application, shown, edited, onReload }: Props): ReactNode {
         <TransitionSheet
           application={application}
           transition={chosen}
+          comment={typed[chosen.key] ?? ''}
           take={take}
           obstacle={changed}
-          onClose={close}
+          onComment={(text) => comments.setState({ [chosen.key]: text })}
+          onClose={() => cancel(chosen)}
         />
       )}
     </Card>

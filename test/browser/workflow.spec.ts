@@ -108,6 +108,8 @@ test('an approval is refused because the entry changed meanwhile', async ({ site
   await openRequests(supervisor, approver);
   await row(supervisor, SUMMARY).click();
   await supervisor.tap('Approve');
+  await supervisor.fill({ Comment: 'Do it on Monday' });
+
   await editEntry(operator, SUMMARY, { Description: 'Replace the whole pump' });
   await expect.poll(() => site.entries(author)[0]?.version).toBe(2);
   supervisor.expectFailedRequests(/409/);
@@ -117,7 +119,13 @@ test('an approval is refused because the entry changed meanwhile', async ({ site
   await supervisor.sees('Day Operator has just changed this entry');
   expect(site.entries(author)).toMatchObject([{ version: 2, workflowState: 'raised' }]);
   await expect(supervisor.field('Description')).toHaveValue('Replace the whole pump');
-  await take(supervisor, 'Approve', 'Approved');
+
+  await supervisor.sees('Not sent. Kept for “Approve”.');
+  await supervisor.tap('Approve');
+  await expect(supervisor.field('Comment')).toHaveValue('Do it on Monday');
+  await confirm(supervisor, 'Approve');
+  await supervisor.sees('Approved');
+  await expect(supervisor.text(/^Not sent/)).toBeHidden();
 });
 
 test('an offline edit that meets an approval loses nothing', async ({ site, phone }) => {
