@@ -28,6 +28,8 @@ export interface Base {
   version: number;
   opId: string | null;
   values: Values;
+  /** Set by a choice in a conflict, so that a further conflict can say why it asks again. */
+  chosen?: true;
 }
 
 export const NO_BASE: Base = { version: 0, opId: null, values: {} };

@@ -1,5 +1,5 @@
 import { draftOnCombined } from './combine';
-import { baseOf, type EntryRecord, isCreated, isRefused } from './entry';
+import { baseOf, type Base, type EntryRecord, isCreated, isRefused } from './entry';
 import type { ServerEntry } from './protocol';
 import { queuedAt } from './syncItem';
 import { toInstant } from './time';
@@ -50,6 +50,10 @@ export function retried(record: EntryRecord, now: number): EntryRecord {
   return state === 'failed' || state === 'queued' ? { ...record, queue: queuedAt(now) } : record;
 }
 
+function chosenBase(shown: ServerEntry): Base {
+  return { ...baseOf(shown), chosen: true };
+}
+
 function withoutLocalWork(record: EntryRecord): EntryRecord {
   return { ...record, base: null, saved: null, draft: null, queue: null };
 }
@@ -65,7 +69,7 @@ export function withServerTaken(record: EntryRecord): EntryRecord {
 /** `shown` is the server's copy that the user looked at; a newer one will conflict again. */
 export function withMineKept(record: EntryRecord, shown: ServerEntry, now: number): EntryRecord {
   if (record.queue?.state !== 'conflict') return record;
-  return { ...record, base: baseOf(shown), queue: queuedAt(now) };
+  return { ...record, base: chosenBase(shown), queue: queuedAt(now) };
 }
 
 export function withCombined(
@@ -78,7 +82,7 @@ export function withCombined(
   const { draft, saved } = record;
   return {
     ...queueValues(record, combined.values, combined.configVersion, now),
-    base: baseOf(shown),
+    base: chosenBase(shown),
     draft: draft && draftOnCombined(combined.values, saved?.values ?? {}, draft),
   };
 }

@@ -27,17 +27,9 @@ interface Props extends ChoiceEvents {
   application: Application;
   /** The newest server copy that the phone holds. */
   latest: ServerEntry;
-  /** The user has chosen once already, and a newer edit reached the server first. */
-  askedAgain?: boolean;
 }
 
-export function ConflictCard({
-  entry,
-  application,
-  latest,
-  askedAgain,
-  ...events
-}: Props): ReactNode {
+export function ConflictCard({ entry, application, latest, ...events }: Props): ReactNode {
   const { userId } = useWorkspace();
   const now = useNow();
   // Held, so that a download cannot swap what the user is about to overwrite.
@@ -68,7 +60,7 @@ export function ConflictCard({
           <StateTag application={application} state={shown.workflowState} />
         </TagRow>
       )}
-      {askedAgain && (
+      {base?.chosen && (
         <Notice
           tone="warning"
           title="It changed again before your choice arrived"

@@ -23,7 +23,7 @@ export interface ChoiceEvents {
   paused?: boolean;
   /** Opens the entry's form. */
   onOpen(): void;
-  onChosen(shown: ServerEntry): void;
+  onChosen(): void;
 }
 
 interface Props extends ChoiceEvents {
@@ -53,17 +53,17 @@ export function ConflictChoices({
 
   async function keepMine(): Promise<void> {
     await workspace.keepMine(shown);
-    onChosen(shown);
+    onChosen();
   }
   async function takeServer(): Promise<void> {
     await workspace.takeServer(shown.id);
-    onChosen(shown);
+    onChosen();
   }
   async function combine(values: Values): Promise<FieldErrors | null> {
     const errors = await workspace.combine(shown, application, values);
     if (errors) return errors;
     setSheet(null);
-    onChosen(shown);
+    onChosen();
     return null;
   }
   function correct(): void {

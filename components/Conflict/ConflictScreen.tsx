@@ -32,7 +32,7 @@ export function ConflictScreen({ navigation, route }: StackProps<'Conflict'>): R
             onOpen={() =>
               navigation.replace('EntryForm', { applicationId: found.application.id, entryId })
             }
-            onChosen={() => navigation.goBack()}
+            onChosen={navigation.goBack}
           />
         ) : (
           <QueryFallback query={query}>

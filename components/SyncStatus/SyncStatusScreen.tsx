@@ -4,7 +4,6 @@ import { ConflictCard } from '@/components/Conflict/ConflictCard';
 import type { TabProps } from '@/components/routes';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { countOf } from '@/components/ui/format';
-import { Notice } from '@/components/ui/Notice';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { usePullToSync } from '@/components/ui/useSyncNow';
@@ -15,10 +14,10 @@ import { useSync } from '@/context/WorkspaceContext';
 import { withApplications, type EntryInApplication } from '@/db/entryApplications';
 import { listQueue } from '@/db/queue';
 import { isLicensed } from '@/models/appState';
-import { toSentence } from '@/models/problem';
 
 import { QueueRow } from './QueueRow';
 import { SyncHeader } from './SyncHeader';
+import { SyncProblem } from './SyncProblem';
 import { useChoiceGuard } from './useChoiceGuard';
 
 export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
@@ -42,7 +41,7 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
         {...item}
         latest={record.server}
         paused={guard.paused}
-        askedAgain={guard.isAskedAgain(record)}
+
         onOpen={open}
         onChosen={guard.noteChoice}
       />
@@ -71,15 +70,7 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
         renderItem={renderItem}
         onEndReached={queue.loadMore}
         refreshControl={usePullToSync()}
-        ListHeaderComponent={
-          problem && (
-            <Notice
-              tone="danger"
-              title="The last sync stopped early"
-              detail={toSentence(problem)}
-            />
-          )
-        }
+        ListHeaderComponent={problem && <SyncProblem problem={problem} />}
         ListEmptyComponent={
           <QueryFallback query={queue}>
             <EmptyState

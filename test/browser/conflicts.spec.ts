@@ -152,8 +152,13 @@ test.describe('A silent overwrite', () => {
     await phone.sees('It changed again before your choice arrived');
     await expect(phone.role('group', 'Server: 33')).toBeVisible();
     expect(shared.onServer().values.pressure).toBe(33);
+
+    await phone.reopen();
+    await openApplication(phone, 'Gauge check');
+    await row(phone, TITLE).click();
+    await phone.sees('It changed again before your choice arrived');
     await phone.tap('Keep mine');
-    await phone.sees('Nothing waiting');
+    await expect(row(phone, TITLE)).toContainText('Synced');
     expect(shared.onServer().values.pressure).toBe(11);
   });
 

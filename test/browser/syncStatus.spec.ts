@@ -52,12 +52,12 @@ test('a failing server shows the error and the next attempt, and Retry sends', a
   await phone.goOnline();
 
   await expect(row(phone, TITLE)).toContainText(/\(503\).*Trying again in \d/);
-  await phone.sees('The last sync stopped early');
+  await phone.sees('The last sync did not finish');
   await phone.expectAccessible();
   await phone.context.unrouteAll();
   await phone.tap('Retry');
   await phone.sees('Nothing waiting');
-  await expect(phone.text('The last sync stopped early')).toBeHidden();
+  await expect(phone.text('The last sync did not finish')).toBeHidden();
   expect(site.entries(user)).toHaveLength(1);
 });
 
