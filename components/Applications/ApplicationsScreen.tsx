@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { SyncProblem } from '@/components/SyncStatus/SyncProblem';
 import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { formatAgo } from '@/components/ui/format';
-import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -12,7 +12,6 @@ import { useQuery } from '@/context/useQuery';
 import { useSync } from '@/context/WorkspaceContext';
 import { readOverview } from '@/db/overview';
 import { MESSAGES } from '@/models/messages';
-import { toSentence } from '@/models/problem';
 
 import { ApplicationRow } from './ApplicationRow';
 import { AssetShortcuts } from './AssetShortcuts';
@@ -28,16 +27,10 @@ export function ApplicationsScreen(): ReactNode {
 
   return (
     <Screen>
-      <HomeHeader syncedAgo={syncedAgo} />
+      <HomeHeader now={now} />
       <ScreenScroll refreshControl={pullToSync}>
         <Figures overview={overview} />
-        {syncProblem && (
-          <Notice
-            tone="warning"
-            title="The last sync did not finish"
-            detail={toSentence(syncProblem)}
-          />
-        )}
+        {syncProblem && <SyncProblem problem={syncProblem} />}
         <AssetShortcuts />
         <SectionTitle>Applications</SectionTitle>
         {loading && <Skeleton />}

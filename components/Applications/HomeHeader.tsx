@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { ConnectionBadge } from '@/components/ui/ConnectionBadge';
+import { ConnectionLine } from '@/components/ui/ConnectionLine';
 import { HeaderBand, HeaderText } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,7 +13,7 @@ import { SIZE, SPACE } from '@/styles/layout';
 
 import { ProfileMenu } from './ProfileMenu';
 
-export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNode {
+export function HomeHeader({ now }: { now: number }): ReactNode {
   const name = useActiveProfile()?.displayName ?? '';
   const organisation = useConnection(({ server }) => server?.organisation);
   const sync = useSyncNow();
@@ -40,10 +40,7 @@ export function HomeHeader({ syncedAgo }: { syncedAgo: string | null }): ReactNo
         </Touchable>
         <IconButton variant="header" icon="refresh-cw" label="Sync now" onPress={sync.run} />
       </View>
-      <View style={styles.row}>
-        <ConnectionBadge />
-        {syncedAgo !== null && <HeaderText variant="small">Last sync {syncedAgo}</HeaderText>}
-      </View>
+      <ConnectionLine now={now} />
       {menuOpen && <ProfileMenu onClose={() => setMenuOpen(false)} />}
     </HeaderBand>
   );

@@ -1,9 +1,11 @@
+import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStackNavigation } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
 import { formatWhen } from '@/components/ui/format';
+import { OutOfRangeTag } from '@/components/ui/OutOfRangeTag';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
@@ -20,6 +22,7 @@ interface Props {
   showApplication?: boolean;
 }
 
+/** Compared by value, since a change to one entry has the whole list read again. */
 export const EntryRow = memo(function EntryRow({ entry, now, showApplication }: Props): ReactNode {
   const navigation = useStackNavigation();
   const { id: entryId, applicationId, status, outOfRange, workflowLabel } = entry;
@@ -50,9 +53,7 @@ export const EntryRow = memo(function EntryRow({ entry, now, showApplication }: 
         <StatusTag status={status} />
         {status !== 'draft' && entry.record.draft && <StatusTag status="draft" />}
         {!!workflowLabel && <Tag icon="flag" label={workflowLabel} />}
-        {outOfRange > 0 && (
-          <Tag tone="warning" icon="alert-triangle" label={`${outOfRange} out of range`} />
-        )}
+        <OutOfRangeTag count={outOfRange} />
         {SKIP_REASON_FIELD.key in entry.values && <Tag icon="skip-forward" label="Skipped" />}
         {attached > 0 && <Tag icon="image" label={`${attached} attached`} />}
       </TagRow>
@@ -63,7 +64,7 @@ export const EntryRow = memo(function EntryRow({ entry, now, showApplication }: 
       )}
     </Card>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { formatMoment } from '@/components/ui/format';
 import { Icon } from '@/components/ui/Icon';
+import { OutOfRangeTag } from '@/components/ui/OutOfRangeTag';
 import { StatusTag } from '@/components/ui/StatusTag';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
@@ -63,9 +64,7 @@ export function StopRow({ stop, isNext, now, onPress }: Props): ReactNode {
             <TagRow>
               {isNext && <Tag tone="success" icon="arrow-right" label="Next" />}
               {status !== 'synced' && <StatusTag status={status} />}
-              {outOfRange > 0 && (
-                <Tag tone="warning" icon="alert-triangle" label={`${outOfRange} out of range`} />
-              )}
+              <OutOfRangeTag count={outOfRange} />
             </TagRow>
           </View>
         )}

@@ -1,19 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ConnectionBadge } from '@/components/ui/ConnectionBadge';
-import { formatAgo, formatCount } from '@/components/ui/format';
-import { Header, HeaderText } from '@/components/ui/Header';
+import { ConnectionLine } from '@/components/ui/ConnectionLine';
+import { formatCount } from '@/components/ui/format';
+import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSyncNow } from '@/components/ui/useSyncNow';
-import { useQuery } from '@/context/useQuery';
 import { useSync } from '@/context/WorkspaceContext';
-import { readFact } from '@/db/facts';
-import { SPACE } from '@/styles/layout';
 
 export function SyncHeader({ now }: { now: number }): ReactNode {
   const queued = useSync(({ unsent }) => unsent.queued);
-  const lastSyncAt = useQuery((sql) => readFact(sql, 'lastSyncAt')).data;
   const sync = useSyncNow();
   return (
     <Header
@@ -24,16 +19,7 @@ export function SyncHeader({ now }: { now: number }): ReactNode {
       }
       overlapped
     >
-      <View style={styles.line}>
-        <ConnectionBadge />
-        {!!lastSyncAt && (
-          <HeaderText variant="small">Last sync {formatAgo(lastSyncAt, now)}</HeaderText>
-        )}
-      </View>
+      <ConnectionLine now={now} />
     </Header>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-});
