@@ -30,6 +30,11 @@ export async function readFact<Name extends keyof Facts>(
   return row ? (JSON.parse(row.value) as Facts[Name]) : null;
 }
 
+/** Until then, the phone holds only some of the server's entries. */
+export async function hasFirstDownload(sql: Sql): Promise<boolean> {
+  return (await readFact(sql, 'lastSyncAt')) !== null;
+}
+
 export async function writeFact<Name extends keyof Facts>(
   sql: Sql,
   name: Name,

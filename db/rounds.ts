@@ -8,6 +8,7 @@ import { assetsByCodes } from './assets';
 import { IN_LIST } from './bulk';
 import type { Sql } from './database';
 import { type ListedEntry, loadEntries } from './entries';
+import { hasFirstDownload } from './facts';
 
 export interface Stop {
   /** From 1. */
@@ -24,6 +25,8 @@ export interface RoundProgress {
   period: Period;
   stops: Stop[];
   done: number;
+  /** False while a first download may yet show more stops to be done. */
+  counted: boolean;
   /** The round's codes that are retired, unknown, or outside this user's areas. */
   unavailable: string[];
 }
@@ -41,6 +44,7 @@ export async function roundProgress(
   now: number,
 ): Promise<RoundProgress> {
   const period = currentPeriod(round, now);
+  const counted = await hasFirstDownload(sql);
   const byCode = await assetsByCodes(sql, round.assets);
   const assets = round.assets
     .flatMap((code) => byCode.get(code) ?? [])
@@ -75,6 +79,7 @@ export async function roundProgress(
     period,
     stops,
     done: stops.filter((stop) => stop.entry).length,
+    counted,
     unavailable: round.assets.filter((code) => !byCode.get(code)?.active),
   };
 }

@@ -6,6 +6,7 @@ import type { StackProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FirstDownloadNotice } from '@/components/ui/FirstDownloadNotice';
 import { Header } from '@/components/ui/Header';
 import { IconBox } from '@/components/ui/IconBox';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -43,6 +44,7 @@ function About({ asset, children }: { asset: Asset; children: ReactNode }): Reac
       </Card>
       {children}
       <SectionTitle>Recent entries</SectionTitle>
+      <FirstDownloadNotice />
     </View>
   );
 }

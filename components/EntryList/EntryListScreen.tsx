@@ -6,6 +6,7 @@ import type { StackProps } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
 import { ConnectionBadge } from '@/components/ui/ConnectionBadge';
 import { ErrorState } from '@/components/ui/EmptyState';
+import { FirstDownloadNotice } from '@/components/ui/FirstDownloadNotice';
 import { countOf } from '@/components/ui/format';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenList } from '@/components/ui/Screen';
@@ -16,7 +17,7 @@ import { useNow } from '@/context/useNow';
 import { usePagedQuery } from '@/context/usePagedQuery';
 import { useQuery } from '@/context/useQuery';
 import { applicationById } from '@/db/applications';
-import { countEntries, listEntries } from '@/db/entries';
+import { listEntries } from '@/db/entries';
 import { SIZE, SPACE } from '@/styles/layout';
 
 import { EntryRow } from './EntryRow';
@@ -25,6 +26,7 @@ import { filterChoicesOf, OVERVIEW_LISTS } from './filters';
 import { NewEntryButton } from './NewEntryButton';
 import { NoEntries } from './NoEntries';
 import { OlderEntries } from './OlderEntries';
+import { useEntryCount } from './useEntryCount';
 
 export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>): ReactNode {
   const { applicationId } = route.params;
@@ -39,11 +41,8 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
     [applicationId],
   );
   const entries = usePagedQuery((sql, limit) => listEntries(sql, selection, limit), [selection]);
-  const counted = useQuery((sql) => countEntries(sql, selection), [selection], {
-    keepPrevious: true,
-  });
-  // A zero left from the last search would say that the list is empty.
-  const count = counted.loading && counted.data === 0 ? undefined : counted.data;
+  const counted = useEntryCount(selection);
+  const count = counted.data;
 
   const grant = permitted.data?.permission;
   const application = grant?.canView ? permitted.data?.application : undefined;
@@ -57,11 +56,13 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
   }
 
   function placeholder(): ReactNode {
-    if (entries.problem) {
-      const retry = (): void => [permitted, entries].forEach((query) => query.retry());
-      return <ErrorState problem={entries.problem} onRetry={retry} />;
+    const problem = entries.problem ?? counted.problem;
+    if (problem) {
+      const retry = (): void => [permitted, entries, counted].forEach((query) => query.retry());
+      return <ErrorState problem={problem} onRetry={retry} />;
     }
-    if (entries.loading) return <Skeleton />;
+    if (count === null) return null;
+    if (entries.loading || count !== 0) return <Skeleton />;
     return <NoEntries selection={selection} grant={grant} onShowAll={showAll} />;
   }
 
@@ -69,7 +70,7 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
     <Screen>
       <Header
         title={title ?? 'Entries'}
-        subtitle={count === undefined ? ' ' : countOf(count, 'entry', 'entries')}
+        subtitle={typeof count === 'number' ? countOf(count, 'entry', 'entries') : ' '}
         onBack={navigation.goBack}
         actions={<ConnectionBadge />}
         overlapped
@@ -93,6 +94,7 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
                 />
               )}
             </Card>
+            {count === null && <FirstDownloadNotice />}
             {!filter &&
               !selection.search &&
               application?.rounds.map((round) => (

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { useQuery } from '@/context/useQuery';
-import { useSync } from '@/context/WorkspaceContext';
 import type { EntrySelection } from '@/db/entries';
-import { readFact } from '@/db/facts';
 import type { Grant } from '@/models/application';
 import { MESSAGES } from '@/models/messages';
 
@@ -24,9 +20,6 @@ export function NoEntries({
   grant,
   onShowAll,
 }: Props): ReactNode {
-  const syncing = useSync((sync) => sync.running);
-  const lastSync = useQuery((sql) => readFact(sql, 'lastSyncAt'));
-
   if (grant && !grant.canView) {
     return (
       <EmptyState
@@ -36,7 +29,6 @@ export function NoEntries({
       />
     );
   }
-  if (syncing && lastSync.data === null) return <Skeleton />;
   if (search || (applicationId && filter)) {
     return (
       <EmptyState

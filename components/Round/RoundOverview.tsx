@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { FirstDownloadNotice } from '@/components/ui/FirstDownloadNotice';
 import { countOf, formatCount } from '@/components/ui/format';
 import { Notice } from '@/components/ui/Notice';
+import { OutOfRangeTag } from '@/components/ui/OutOfRangeTag';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
 import type { RoundProgress } from '@/db/rounds';
@@ -37,15 +39,10 @@ export function RoundOverview({
         progress={progress}
         now={now}
       />
+      <FirstDownloadNotice />
       {skipped + flagged > 0 && (
         <TagRow>
-          {flagged > 0 && (
-            <Tag
-              tone="warning"
-              icon="alert-triangle"
-              label={`${countOf(flagged, 'stop')} out of range`}
-            />
-          )}
+          <OutOfRangeTag count={flagged} noun="stop" />
           {skipped > 0 && <Tag icon="skip-forward" label={`${formatCount(skipped)} skipped`} />}
         </TagRow>
       )}

@@ -14,13 +14,14 @@ interface Props {
   now: number;
 }
 
-export function RoundSummary({ title, progress: { done, stops, period }, now }: Props): ReactNode {
+export function RoundSummary({ title, progress, now }: Props): ReactNode {
+  const { done, counted, stops, period } = progress;
   return (
     <View style={styles.summary}>
       <View>
         <TitleLine title={title}>
           <Text variant="strong" color="accent">
-            {formatCount(done)} of {formatCount(stops.length)}
+            {counted ? formatCount(done) : '?'} of {formatCount(stops.length)}
           </Text>
         </TitleLine>
         <Text variant="caption" color="secondary">
