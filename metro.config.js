@@ -3,5 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // In a browser, SQLite and the barcode scanner are WebAssembly.
 config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so that launch pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;
