@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal/es6';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Sql } from '@/db/database';
 import type { Problem } from '@/models/problem';
@@ -24,6 +25,7 @@ interface Options {
 
 /**
  * Reads the profile's database, and again after commits for as long as the screen is in front.
+ * A reread that finds the same leaves `data` as it is, and so redraws nothing.
  * `inputs` are the values that `read` uses, and are compared as JSON.
  */
 export function useQuery<Data>(
@@ -33,7 +35,6 @@ export function useQuery<Data>(
 ): Query<Data> {
   const { clock } = useGaugebook();
   const { db } = useWorkspace();
-  const focused = useIsFocused();
   const [attempt, setAttempt] = useState(0);
   const [last, setLast] = useState<{ key: string; data?: Data; problem: Problem | null }>();
   const key = JSON.stringify([attempt, inputs]);
@@ -42,10 +43,16 @@ export function useQuery<Data>(
   useEffect(() => {
     latestRead.current = read;
   });
-  useEffect(() => {
-    if (!focused) return;
-    return watchQuery({ db, clock }, latestRead.current, (reading) => setLast({ key, ...reading }));
-  }, [clock, db, focused, key]);
+  useFocusEffect(
+    useCallback(
+      () =>
+        watchQuery({ db, clock }, latestRead.current, (reading) => {
+          const next = { key, ...reading };
+          setLast((before) => (isEqual(before, next) ? before : next));
+        }),
+      [clock, db, key],
+    ),
+  );
 
   const current = last?.key === key ? last : undefined;
   return {

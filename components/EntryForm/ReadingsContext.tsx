@@ -1,16 +1,15 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 
 import { useQuery } from '@/context/useQuery';
 import type { Sql } from '@/db/database';
 import { earlierReadings, type ReadingsByField } from '@/db/readings';
 import { assetOf } from '@/models/form';
 import type { Reading } from '@/models/readings';
-import { isSameValue } from '@/models/values';
 import type { EntryEditor } from '@/services/entryEditor';
 
 import { useFormStore, useOpenForm } from './FormContext';
 
-const ReadingsContext = createContext<ReadingsByField>({});
+const ReadingsContext = createContext<ReadingsByField | undefined>(undefined);
 
 export async function readEarlierReadings(
   sql: Sql,
@@ -25,14 +24,11 @@ export async function readEarlierReadings(
 export function ReadingsProvider({ children }: { children: ReactNode }): ReactNode {
   const { editor } = useOpenForm();
   const assetId = useFormStore(({ inputs }) => assetOf(editor.application, inputs)?.id);
-  const { data = {} } = useQuery((sql) => readEarlierReadings(sql, editor, assetId), [assetId]);
-  // Each autosave has them read again, which must not redraw every trend.
-  const [readings, setReadings] = useState(data);
-  if (!isSameValue(readings, data)) setReadings(data);
-  return <ReadingsContext value={readings}>{children}</ReadingsContext>;
+  const { data } = useQuery((sql) => readEarlierReadings(sql, editor, assetId), [assetId]);
+  return <ReadingsContext value={data}>{children}</ReadingsContext>;
 }
 
 /** Newest first. */
 export function useEarlierReadings(fieldKey: string): Reading[] {
-  return use(ReadingsContext)[fieldKey] ?? [];
+  return use(ReadingsContext)?.[fieldKey] ?? [];
 }

@@ -70,12 +70,15 @@ export function ScreenScroll({
   return <ScrollView {...scrolling} {...rest} />;
 }
 
+/** In screens: the default draws ten on each side of the view, and reads on only two from the end. */
+const LIST_WINDOW = { windowSize: 5, onEndReachedThreshold: 3 };
+
 export function ScreenList<Item>({
   contentContainerStyle,
   ...rest
 }: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactNode {
   const scrolling = useScrolling(contentContainerStyle);
-  return <FlatList {...scrolling} {...rest} />;
+  return <FlatList {...LIST_WINDOW} {...scrolling} {...rest} />;
 }
 
 const useStyles = themedStyles((colors) => ({

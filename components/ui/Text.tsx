@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
-import { useTheme } from '@/context/ThemeContext';
+import { themedStyles } from '@/context/ThemeContext';
 import type { ColorName } from '@/styles/colors';
 import { TYPE, type TextVariant } from '@/styles/typography';
-
-/** Without this, a browser lets one long word push past the edge, where a phone would break it. */
-const CONTAINED = { minWidth: 0, maxWidth: '100%' } as const;
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -21,17 +18,22 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
-      style={[
-        CONTAINED,
-        TYPE[variant],
-        { color: colors[color] },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles.contained, variants[variant], inks[color], centred && styles.centred, style]}
     />
   );
 }
+
+// In a browser a style sheet becomes classes once, where a plain object is converted at every render.
+const variants = StyleSheet.create(TYPE);
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({
+  // Without this, a browser lets one long word push past the edge, where a phone would break it.
+  contained: { minWidth: 0, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+});
