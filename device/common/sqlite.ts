@@ -1,20 +1,6 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import type { SqlConnection, SqlValue } from '../types';
-
-async function query<Row>(
-  database: SQLiteDatabase,
-  sql: string,
-  params: SqlValue[],
-): Promise<Row[]> {
-  const statement = await database.prepareAsync(sql);
-  try {
-    const result = await statement.executeAsync<Row>(params);
-    return await result.getAllAsync();
-  } finally {
-    // Finalizing fails only to repeat the statement's own error, in words that hide its cause.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
-}
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqlConnection } from '../types';
+import { createStatements } from './statements';
 
 interface DatabaseFile {
   name: string;
@@ -35,9 +21,10 @@ export async function openSqlite({
     await database.closeAsync();
     throw error;
   }
+  const statements = createStatements(database);
   return {
     exec: (sql) => database.execAsync(sql),
-    query: (sql, params = []) => query(database, sql, params),
-    close: () => database.closeAsync(),
+    query: statements.query,
+    close: () => statements.finalizeAll().then(() => database.closeAsync()),
   };
 }
