@@ -121,9 +121,10 @@ export async function openProfile(core: Core, initial: Profile): Promise<OpenPro
       engine.interrupt(() =>
         session.authorised(async (api) => {
           await db.write((sql) => writeFact(sql, 'owner', { profileId, userId }));
-          await anchorFeed(context, api);
           await downloadConfig(context, api);
-          for await (const progress of downloadAssets(context, api)) onProgress(progress);
+          await anchorFeed(context, api);
+          for await (const progress of downloadAssets(context, api, 'userWaits'))
+            onProgress(progress);
         }, signal),
       ),
     flushForms: async () => void (await Promise.all([...editors].map((editor) => editor.flush()))),
