@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStackNavigation } from '@/components/routes';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ProblemNotice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useNow } from '@/context/useNow';
 import type { Round } from '@/models/application';
+import { toSentence } from '@/models/problem';
 import { SPACE } from '@/styles/layout';
 
 import { RoundSummary } from './RoundSummary';
@@ -21,8 +23,15 @@ interface Props {
 export function RoundCard({ applicationId, round }: Props): ReactNode {
   const navigation = useStackNavigation();
   const now = useNow();
-  const { data: progress, problem } = useRoundProgress(applicationId, round, now);
-  if (!progress) return problem ? <ProblemNotice problem={problem} /> : <Skeleton rows={1} />;
+  const { data: progress, problem, retry } = useRoundProgress(applicationId, round, now);
+  if (problem) {
+    return (
+      <Notice tone="danger" title={`${round.name} could not be read`} detail={toSentence(problem)}>
+        <Button label="Try again" variant="soft" compact onPress={retry} />
+      </Notice>
+    );
+  }
+  if (!progress) return <Skeleton rows={1} />;
   // A round that lies wholly outside this user's areas is not theirs to walk.
   if (progress.stops.length === 0) return null;
   return (

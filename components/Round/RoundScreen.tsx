@@ -43,7 +43,10 @@ export function RoundScreen({ navigation, route }: StackProps<'Round'>): ReactNo
   const footer = next && permission?.canCreate && (
     <>
       <Text variant="small" color="secondary" centred numberOfLines={2}>
-        {block ?? `Next: ${next.asset.code} ${next.asset.name}`}
+        {block ??
+          (progress.counted
+            ? `Next: ${next.asset.code} ${next.asset.name}`
+            : 'Some stops may be done already.')}
       </Text>
       {mayWalk && (
         <Button
@@ -81,7 +84,7 @@ export function RoundScreen({ navigation, route }: StackProps<'Round'>): ReactNo
         renderItem={({ item }) => (
           <StopRow
             stop={item}
-            isNext={item === next}
+            isNext={item === next && !!progress?.counted}
             now={now}
             onPress={mayWalk || item.entry ? () => open(item) : undefined}
           />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatMoment, percentOf } from '@/components/ui/format';
+import { formatCount, formatPeriod, percentOf } from '@/components/ui/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TitleLine } from '@/components/ui/TitleLine';
@@ -25,7 +25,7 @@ export function RoundSummary({ title, progress, now }: Props): ReactNode {
           </Text>
         </TitleLine>
         <Text variant="caption" color="secondary">
-          From {formatMoment(period.start, now)} to {formatMoment(period.end, now)}
+          From {formatPeriod(period.start, period.end, now)}
         </Text>
       </View>
       <ProgressBar label="Stops done" percent={percentOf(done, stops.length)} />

@@ -6,6 +6,7 @@ import {
   formatDate,
   formatDateTime,
   formatMoment,
+  formatPeriod,
   formatTime,
   formatWhen,
   initialsOf,
@@ -37,6 +38,13 @@ test('days are counted by the calendar', () => {
   expect(formatWhen(beforeMidnight, justAfterMidnight)).toBe('Yesterday');
   expect(formatWhen(lastYear, justAfterMidnight)).toBe(formatDate(lastYear));
   expect(formatMoment(justAfterMidnight, beforeMidnight)).toMatch(/^tomorrow /);
+});
+
+test('a period names its second day only if it has one', () => {
+  const lasting = (span: number) =>
+    formatPeriod(justAfterMidnight, justAfterMidnight + span, justAfterMidnight);
+  expect(lasting(12 * HOUR)).toMatch(/^today .+ to \d/);
+  expect(lasting(DAY)).toMatch(/^today .+ to tomorrow /);
 });
 
 test('a percentage reaches 100 only at the end', () => {

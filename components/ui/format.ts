@@ -68,6 +68,12 @@ export function formatMoment(time: Time, now: number): string {
   return `${NEAR_DAYS[calendarDaysAgo(time, now)] ?? formatDay(time, now)} ${formatTime(time)}`;
 }
 
+/** "today 06:00 to 18:00", "today 18:00 to tomorrow 06:00". */
+export function formatPeriod(start: Time, end: Time, now: number): string {
+  const sameDay = calendarDaysAgo(start, now) === calendarDaysAgo(end, now);
+  return `${formatMoment(start, now)} to ${sameDay ? formatTime(end) : formatMoment(end, now)}`;
+}
+
 /** "30 s", "2 min", "8 h", "3 days". */
 export function formatSpan(span: number): string {
   if (span < MINUTE) return `${Math.max(1, Math.floor(span / SECOND))} s`;

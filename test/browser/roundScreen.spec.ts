@@ -7,7 +7,7 @@ import type { Phone } from './support/phone';
 import { openApplication, row, signIn } from './support/steps';
 
 /** A colleague has read the first stop and skipped the second, two hours into a period of eight. */
-async function openRound(site: TestSite, phone: Phone, rights?: string) {
+async function openReadings(site: TestSite, phone: Phone, rights?: string) {
   const codes = ['P-1', 'P-2', 'P-3', 'P-4'];
   await site.addAssets([...codes, 'P-9'].map((code) => ({ code, name: 'Pump', area: 'North' })));
   const startsAt = toInstant(Date.now() - 2 * HOUR).slice(11, 16);
@@ -42,9 +42,32 @@ async function openRound(site: TestSite, phone: Phone, rights?: string) {
 
   await signIn(phone, user);
   await openApplication(phone, 'Readings');
+}
+
+async function openRound(site: TestSite, phone: Phone, rights?: string) {
+  await openReadings(site, phone, rights);
   await row(phone, 'North pumps').filter({ hasText: '2 of 4' }).click();
   await expect(phone.role('heading', 'North pumps')).toBeVisible();
 }
+
+test('during a first download, nothing is said to be empty or undone', async ({ site, phone }) => {
+  // Signing in asks for one entry, and the download proper for more.
+  const download = site.network.hold(/v1.changes.*limit=\d\d/);
+  await openReadings(site, phone);
+  await phone.sees('Entries are still arriving');
+  await phone.role('searchbox').fill('nothing like this');
+  await expect(phone.button(/P-1/)).toBeHidden();
+  await expect(phone.text(/^(\d+|No) entr/)).toBeHidden();
+
+  await phone.role('searchbox').clear();
+  await row(phone, 'North pumps').filter({ hasText: '? of 4' }).click();
+  await phone.sees('Some stops may be done already.');
+  await phone.expectAccessible();
+
+  download.release();
+  await phone.sees('2 of 4');
+  await expect(phone.text('Entries are still arriving')).toBeHidden();
+});
 
 test('a round shows who did each stop, and offers a reader no way to add to it', async ({
   site,
