@@ -49,6 +49,6 @@ export function AssetRow({ asset, query, onPress }: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  words: { flexGrow: 1, flexShrink: 1 },
   match: { color: colors.success, backgroundColor: colors.successTint },
 }));

@@ -20,7 +20,7 @@ interface Props extends FieldLabels {
   children: ReactNode;
 }
 
-/** The label above any input, and its hint and error below. */
+/** The label and hint above any input, and its error below. */
 export function FieldFrame({
   label,
   required,
@@ -30,9 +30,19 @@ export function FieldFrame({
   children,
 }: Props): ReactNode {
   useAnnouncement(error && `${label}: ${error}`);
+  const hintText = !!hint && (
+    <Text variant="caption" color="secondary">
+      {hint}
+    </Text>
+  );
   return (
     <View style={styles.field}>
-      {!labelInside && <Text variant="label">{required ? `${label} *` : label}</Text>}
+      {!labelInside && (
+        <View>
+          <Text variant="label">{required ? `${label} *` : label}</Text>
+          {hintText}
+        </View>
+      )}
       {children}
       {!!error && (
         <View role="alert" style={styles.error}>
@@ -42,11 +52,7 @@ export function FieldFrame({
           </Text>
         </View>
       )}
-      {!!hint && (
-        <Text variant="caption" color="secondary">
-          {hint}
-        </Text>
-      )}
+      {labelInside && hintText}
     </View>
   );
 }

@@ -84,5 +84,5 @@ export const useInputStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 2 * SIZE.control, textAlignVertical: 'top' },
+  multiline: { minHeight: 2 * SIZE.control, paddingVertical: SPACE.lg, textAlignVertical: 'top' },
 }));

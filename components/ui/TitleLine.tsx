@@ -5,20 +5,24 @@ import { SPACE } from '@/styles/layout';
 
 import { Text } from './Text';
 
-/** A card's title, with a tag or a figure at its end. */
+/** A card's title, with a tag or a figure at its end, or below where both do not fit. */
 export function TitleLine({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
     <View style={styles.line}>
-      <Text variant="strong" style={styles.title}>
-        {title}
-      </Text>
-      <View style={styles.end}>{children}</View>
+      <Text variant="strong">{title}</Text>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
-  title: { flex: 1 },
-  end: { maxWidth: '50%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xxs,
+    paddingBottom: SPACE.xxs,
+  },
 });
