@@ -11,18 +11,19 @@ export function ScanPanel({ onCode }: { onCode(code: string): void }): ReactNode
   const [torch, setTorch] = useState(false);
   return (
     <ScreenScroll contentContainerStyle={styles.panel}>
-      <BarcodeView torch={torch} onCode={onCode} />
-      <Text variant="small" color="secondary" centred>
-        Point at the tag’s QR code or barcode.
-      </Text>
-      <Chip
-        role="checkbox"
-        large
-        icon="zap"
-        label="Torch"
-        selected={torch}
-        onPress={() => setTorch(!torch)}
-      />
+      <BarcodeView torch={torch} onCode={onCode}>
+        <Text variant="small" color="secondary" centred>
+          Point at the tag’s QR code or barcode.
+        </Text>
+        <Chip
+          role="checkbox"
+          large
+          icon="zap"
+          label="Torch"
+          selected={torch}
+          onPress={() => setTorch(!torch)}
+        />
+      </BarcodeView>
     </ScreenScroll>
   );
 }

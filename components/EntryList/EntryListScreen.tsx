@@ -22,7 +22,7 @@ import { SIZE, SPACE } from '@/styles/layout';
 
 import { EntryRow } from './EntryRow';
 import { FilterChips } from './FilterChips';
-import { filterChoicesOf, OVERVIEW_LISTS } from './filters';
+import { filterChoicesOf, OVERVIEW_LISTS, showsOwnWork } from './filters';
 import { NewEntryButton } from './NewEntryButton';
 import { NoEntries } from './NoEntries';
 import { OlderEntries } from './OlderEntries';
@@ -43,6 +43,7 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
   const entries = usePagedQuery((sql, limit) => listEntries(sql, selection, limit), [selection]);
   const counted = useEntryCount(selection);
   const count = counted.data;
+  const mayHaveOlder = typeof count === 'number' && !entries.mayHaveMore && !showsOwnWork(filter);
 
   const grant = permitted.data?.permission;
   const application = grant?.canView ? permitted.data?.application : undefined;
@@ -104,7 +105,7 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
         }
         ListEmptyComponent={<View>{placeholder()}</View>}
         ListFooterComponent={
-          application && <OlderEntries application={application} offered={!entries.mayHaveMore} />
+          application && <OlderEntries application={application} offered={mayHaveOlder} />
         }
         ListFooterComponentStyle={styles.clearOfButton}
       />

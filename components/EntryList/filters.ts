@@ -25,6 +25,11 @@ export function filterChoicesOf({ isWorkflow, fieldDefs }: Application): FilterC
   ];
 }
 
+/** Whether a filter shows only work made on this phone, which no download can add to. */
+export function showsOwnWork(filter: EntryFilter | undefined): boolean {
+  return filter !== undefined && filter !== 'synced' && filter in STATUS_TAGS;
+}
+
 /** The lists behind the figures on home, which span applications. */
 export const OVERVIEW_LISTS: Partial<
   Record<EntryFilter, { title: string; empty: string; purpose: string }>

@@ -1,6 +1,6 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { themedStyles } from '@/context/ThemeContext';
 import { RADIUS } from '@/styles/layout';
@@ -33,12 +33,12 @@ prepareReader();
 interface Props {
   onCode(text: string): void;
   torch: boolean;
-  /** For the viewfinder, which otherwise fills its parent. */
-  style?: StyleProp<ViewStyle>;
+  /** Below the viewfinder, and gone with it when the camera cannot run. */
+  children?: ReactNode;
 }
 
 /** Scans for as long as it is mounted. */
-export function BarcodeView({ onCode, torch, style }: Props): ReactNode {
+export function BarcodeView({ onCode, torch, children }: Props): ReactNode {
   const styles = useStyles();
   const { permission, askAgain } = useCameraPermission();
   const [failed, setFailed] = useState(false);
@@ -59,19 +59,22 @@ export function BarcodeView({ onCode, torch, style }: Props): ReactNode {
   }
 
   return (
-    <View accessible role="img" aria-label="Camera view" style={[styles.stage, style]}>
-      {permission === 'granted' && (
-        <CameraView
-          facing="back"
-          enableTorch={torch}
-          barcodeScannerSettings={TAG_CODES}
-          onBarcodeScanned={({ data }) => report(data)}
-          onMountError={() => setFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.aim} />
-    </View>
+    <>
+      <View accessible role="img" aria-label="Camera view" style={styles.stage}>
+        {permission === 'granted' && (
+          <CameraView
+            facing="back"
+            enableTorch={torch}
+            barcodeScannerSettings={TAG_CODES}
+            onBarcodeScanned={({ data }) => report(data)}
+            onMountError={() => setFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <View style={styles.aim} />
+      </View>
+      {children}
+    </>
   );
 }
 
