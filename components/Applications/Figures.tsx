@@ -32,7 +32,7 @@ export function Figures({ overview }: { overview: Overview | undefined }): React
             {overview ? formatCount(overview[of]) : '–'}
           </Text>
           <Text variant="caption" color="secondary" centred maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {label}
+            {of === 'drafts' && overview?.drafts === 1 ? 'Draft' : label}
           </Text>
         </Card>
       ))}

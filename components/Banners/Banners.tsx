@@ -52,7 +52,7 @@ export function Banners({ children }: { children: ReactNode }): ReactNode {
           {clockWrong && (
             <Banner
               icon="clock"
-              title={`This phone's clock is ${clockError} ${clockOffsetMs > 0 ? 'behind' : 'ahead'}`}
+              title={`This phone’s clock is ${clockError} ${clockOffsetMs > 0 ? 'behind' : 'ahead'}`}
               detail="Correct it, or entries get the wrong time."
             />
           )}

@@ -48,13 +48,7 @@ export function ProfileCard({ profile, onSwitch }: Props): ReactNode {
         )}
       </TagRow>
       <ButtonRow>
-        <Button
-          label="Sign out"
-          variant="soft"
-          compact
-
-          onPress={() => setSigningOut(true)}
-        />
+        <Button label="Sign out" variant="soft" compact onPress={() => setSigningOut(true)} />
         {onSwitch && <Button label="Switch" compact onPress={onSwitch} />}
       </ButtonRow>
       {signingOut && <SignOutSheet profile={profile} onClose={() => setSigningOut(false)} />}

@@ -24,7 +24,7 @@ export function ProtectionCard({
       <Notice
         icon="lock"
         title="Your profile is always protected"
-        detail="You can approve other people's entries, so switching to it takes a sign-in."
+        detail="You can approve other people’s entries, so switching to it takes a sign-in."
       />
     );
   }

@@ -26,7 +26,7 @@ function whyStillUnsent(stores: Stores, profileId: string): Problem | null {
   if (stores.profiles.getState().endedSessions.includes(profileId))
     return new Problem('This session has ended', 'Sign in to this profile to send its work.');
   return (
-    problem ?? new Problem('Some entries could not be sent', "This profile's Sync tab shows why.")
+    problem ?? new Problem('Some entries could not be sent', 'This profile’s Sync tab shows why.')
   );
 }
 

@@ -8,12 +8,13 @@ import { useSyncNow } from '@/components/ui/useSyncNow';
 import { useSync } from '@/context/WorkspaceContext';
 
 export function SyncHeader({ now }: { now: number }): ReactNode {
-  const queued = useSync(({ unsent }) => unsent.queued);
+  const { queued, unreadable } = useSync(({ unsent }) => unsent);
+  const waiting = queued > 0 ? `${formatCount(queued)} in the queue` : 'Nothing waiting';
   const sync = useSyncNow();
   return (
     <Header
       title="Sync status"
-      subtitle={queued > 0 ? `${formatCount(queued)} in the queue` : 'Nothing waiting'}
+      subtitle={unreadable ? 'The queue cannot be read' : waiting}
       actions={
         <IconButton variant="header" icon="refresh-cw" label="Sync now" onPress={sync.run} />
       }

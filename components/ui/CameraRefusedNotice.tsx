@@ -10,7 +10,7 @@ import { useAction } from './useAction';
 const IN_SETTINGS = 'Allow Gaugebook to use the camera in the settings, then come back.';
 // A browser gives the same answer for a camera that is refused, missing or in use.
 const IN_BROWSER =
-  "Allow the camera in the browser's settings for this site, and check that one is connected.";
+  'Allow the camera in the browser’s settings for this site, and check that one is connected.';
 
 export function CameraRefusedNotice({ onRetry }: { onRetry?(): void }): ReactNode {
   const { openSettings } = useGaugebook().device;

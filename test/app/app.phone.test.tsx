@@ -101,7 +101,7 @@ test('a launch that fails says why, and can be tried again with its drafts intac
 
   reading.mockRestore();
   await tap('Try again');
-  await tap(/Drafts/);
+  await tap(/Draft/);
   expect(await screen.findByText('Half done')).toBeOnTheScreen();
   expect(claim).toHaveBeenCalledTimes(1);
 });

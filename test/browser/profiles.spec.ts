@@ -61,9 +61,9 @@ test('a user with no applications is told so', async ({ site, phone }) => {
 test('a wrong clock is pointed out until it is put right', async ({ site, phone }) => {
   await phone.page.clock.setSystemTime(Date.now() + 3.5 * HOUR);
   await signIn(phone, await addOperator(site));
-  await phone.sees("This phone's clock is 3 h ahead");
+  await phone.sees('This phone’s clock is 3 h ahead');
 
   await phone.page.clock.setSystemTime(Date.now());
   await phone.tap('Sync now');
-  await expect(phone.text(/This phone's clock/)).toBeHidden();
+  await expect(phone.text(/This phone’s clock/)).toBeHidden();
 });
