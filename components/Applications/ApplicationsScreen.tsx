@@ -30,8 +30,8 @@ export function ApplicationsScreen(): ReactNode {
       <HomeHeader now={now} />
       <ScreenScroll refreshControl={pullToSync}>
         <Figures overview={overview} />
-        {syncProblem && <SyncProblem problem={syncProblem} />}
-        <AssetShortcuts />
+        {syncProblem && !problem && <SyncProblem problem={syncProblem} />}
+        {!problem && <AssetShortcuts />}
         <SectionTitle>Applications</SectionTitle>
         {loading && <Skeleton />}
         {problem && <ErrorState problem={problem} onRetry={retry} />}

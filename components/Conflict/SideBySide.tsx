@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { KINDS } from '@/components/EntryForm/media/kinds';
-import { MediaTile } from '@/components/EntryForm/media/MediaTile';
+import { MediaTiles } from '@/components/EntryForm/media/MediaTiles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -54,14 +53,7 @@ export function SideValues({ entryId, row }: { entryId: string; row: FieldCompar
               <Text color={standsOut ? 'text' : 'secondary'}>{text}</Text>
               {files.length > 0 && (
                 <View style={styles.files}>
-                  {files.map((item, index) => (
-                    <MediaTile
-                      key={item.remoteKey}
-                      entryId={entryId}
-                      item={item}
-                      name={`${KINDS[item.kind].label} ${index + 1}`}
-                    />
-                  ))}
+                  <MediaTiles entryId={entryId} items={files} />
                 </View>
               )}
             </View>

@@ -43,8 +43,7 @@ export function EntryState({ reopen, reopenIfUntouched }: Reopening): ReactNode 
   return (
     <>
       <TagRow>
-        {status && <StatusTag status={status} />}
-        {status !== 'draft' && stored.draft && <StatusTag status="draft" />}
+        {status && <StatusTag status={status} hasDraft={stored.draft !== null} />}
         <Text variant="caption" color="secondary" style={styles.byline}>
           {shown?.createdBy.displayName ?? 'You'} · {formatMoment(stored.createdAt, now)}
         </Text>

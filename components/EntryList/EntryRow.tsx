@@ -50,8 +50,7 @@ export const EntryRow = memo(function EntryRow({ entry, now, showApplication }: 
         </Text>
       </View>
       <TagRow>
-        <StatusTag status={status} />
-        {status !== 'draft' && entry.record.draft && <StatusTag status="draft" />}
+        <StatusTag status={status} hasDraft={entry.record.draft !== null} />
         {!!workflowLabel && <Tag icon="flag" label={workflowLabel} />}
         <OutOfRangeTag count={outOfRange} />
         {SKIP_REASON_FIELD.key in entry.values && <Tag icon="skip-forward" label="Skipped" />}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,7 +9,7 @@ import type { EntryInApplication } from '@/db/entryApplications';
 import { mayEditEntry } from '@/models/entry';
 import { SPACE } from '@/styles/layout';
 
-import { GiveUpSheet } from './GiveUpSheet';
+import { GiveUpButton } from './GiveUpButton';
 
 export function RetryButton({ entryId, fills }: { entryId: string; fills?: boolean }): ReactNode {
   const workspace = useWorkspace();
@@ -31,7 +31,6 @@ interface Props extends EntryInApplication {
 
 export function RefusalActions({ entry, application, permission, onOpen }: Props): ReactNode {
   const workspace = useWorkspace();
-  const [confirming, setConfirming] = useState(false);
   const { record } = entry;
   return (
     <View style={styles.buttons}>
@@ -43,20 +42,11 @@ export function RefusalActions({ entry, application, permission, onOpen }: Props
         style={styles.button}
       />
       <RetryButton entryId={entry.id} fills />
-      <Button
-        label="Give up"
-        variant="dangerOutline"
-        compact
-        onPress={() => setConfirming(true)}
+      <GiveUpButton
+        record={record}
+        onConfirm={() => workspace.giveUp(entry.id)}
         style={styles.button}
       />
-      {confirming && (
-        <GiveUpSheet
-          record={record}
-          onConfirm={() => workspace.giveUp(entry.id)}
-          onClose={() => setConfirming(false)}
-        />
-      )}
     </View>
   );
 }

@@ -70,7 +70,7 @@ export function SyncStatusScreen({ navigation }: TabProps<'Sync'>): ReactNode {
         renderItem={renderItem}
         onEndReached={queue.loadMore}
         refreshControl={usePullToSync()}
-        ListHeaderComponent={problem && <SyncProblem problem={problem} />}
+        ListHeaderComponent={problem && !queue.problem ? <SyncProblem problem={problem} /> : null}
         ListEmptyComponent={
           <QueryFallback query={queue}>
             <EmptyState

@@ -4,8 +4,7 @@ import { useGaugebook } from '@/context/GaugebookContext';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
-import { showProblem } from './toasts';
-import { useAction } from './useAction';
+import { OpenSettingsButton } from './OpenSettingsButton';
 
 const IN_SETTINGS = 'Allow Gaugebook to use the camera in the settings, then come back.';
 // A browser gives the same answer for a camera that is refused, missing or in use.
@@ -14,7 +13,6 @@ const IN_BROWSER =
 
 export function CameraRefusedNotice({ onRetry }: { onRetry?(): void }): ReactNode {
   const { openSettings } = useGaugebook().device;
-  const settings = useAction(async () => openSettings?.(), showProblem);
   return (
     <Notice
       tone="warning"
@@ -23,7 +21,7 @@ export function CameraRefusedNotice({ onRetry }: { onRetry?(): void }): ReactNod
       detail={openSettings ? IN_SETTINGS : IN_BROWSER}
     >
       {openSettings ? (
-        <Button label="Open settings" icon="settings" compact onPress={settings.run} />
+        <OpenSettingsButton />
       ) : (
         onRetry && <Button label="Try again" compact onPress={onRetry} />
       )}

@@ -12,6 +12,17 @@ export const STATUS_TAGS = {
   error: { label: 'Error', icon: 'alert-circle', tone: 'danger' },
 } satisfies Record<EntryStatus, TagProps>;
 
-export function StatusTag({ status }: { status: EntryStatus }): ReactNode {
-  return <Tag {...STATUS_TAGS[status]} />;
+interface Props {
+  status: EntryStatus;
+  /** An entry in the queue can hold newer typing too. */
+  hasDraft?: boolean;
+}
+
+export function StatusTag({ status, hasDraft }: Props): ReactNode {
+  return (
+    <>
+      <Tag {...STATUS_TAGS[status]} />
+      {hasDraft && status !== 'draft' && <Tag {...STATUS_TAGS.draft} />}
+    </>
+  );
 }

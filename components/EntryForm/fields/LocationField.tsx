@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { formatDateTime } from '@/components/ui/format';
 import { Notice, ProblemNotice } from '@/components/ui/Notice';
-import { showProblem } from '@/components/ui/toasts';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import { useAction } from '@/components/ui/useAction';
-import { useGaugebook } from '@/context/GaugebookContext';
 import type { LocationFailure } from '@/device/types';
 import { MESSAGES } from '@/models/messages';
 import { locationValueSchema } from '@/models/values';
@@ -30,7 +29,6 @@ const FAILURES: Record<LocationFailure, { title: string; detail: string }> = {
 };
 
 export function LocationField({ field, value, error, readOnly, onChange }: FieldProps): ReactNode {
-  const { device } = useGaugebook();
   const { editor } = useOpenForm();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
   const stamp = locationValueSchema.safeParse(value).data;
@@ -41,7 +39,6 @@ export function LocationField({ field, value, error, readOnly, onChange }: Field
     const result = await editor.locate(field.key, { precise });
     if (typeof result === 'string') setFailure(result);
   });
-  const settings = useAction(async () => device.openSettings?.(), showProblem);
 
   return (
     <>
@@ -68,9 +65,7 @@ export function LocationField({ field, value, error, readOnly, onChange }: Field
               onPress={() => locate.run(true)}
             />
           )}
-          {failure === 'denied' && device.openSettings && (
-            <Button compact icon="settings" label="Open settings" onPress={settings.run} />
-          )}
+          {failure === 'denied' && <OpenSettingsButton />}
         </Notice>
       )}
     </>

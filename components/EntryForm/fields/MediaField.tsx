@@ -13,7 +13,7 @@ import { RADIUS, SPACE } from '@/styles/layout';
 import { useOpenForm } from '../FormContext';
 import { CapturePreview } from '../media/CapturePreview';
 import { KINDS, TILE_SIZE } from '../media/kinds';
-import { MediaTile } from '../media/MediaTile';
+import { MediaTiles } from '../media/MediaTiles';
 import { useCapture } from '../media/useCapture';
 import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
@@ -29,17 +29,7 @@ export function MediaField(props: FieldProps): ReactNode {
   return (
     <>
       <View role="group" aria-label={field.label} style={styles.tiles}>
-        {items.map((item, index) => (
-          <MediaTile
-            key={item.remoteKey}
-            entryId={entryId}
-            item={item}
-            name={`${KINDS[item.kind].label} ${index + 1}`}
-            onRemove={
-              readOnly ? undefined : () => onChange(items.filter((other) => other !== item))
-            }
-          />
-        ))}
+        <MediaTiles entryId={entryId} items={items} onChange={readOnly ? undefined : onChange} />
         {!readOnly &&
           (['photo', 'video'] as const).map((kind) => (
             <Touchable
