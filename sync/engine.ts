@@ -33,7 +33,8 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
   const { db, clock, stores, monitor } = context;
   const pass = createSyncPass(context);
   const turn = new Mutex();
-  let waiting: Promise<void> | null = null;
+  let newest = Promise.resolve();
+  let isAnotherWaiting = false;
   let running: AbortController | undefined;
   let cancelTimer: (() => void) | undefined;
   let ignoreBackoff = false;
@@ -53,7 +54,7 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
     try {
       await hooks.authorised(async (api) => {
         if (urgent && due !== null) await db.write((sql) => cancelBackoffs(sql, clock.now()));
-        await pass(api, () => waiting !== null);
+        await pass(api, () => isAnotherWaiting);
       }, signal);
     } finally {
       await db.write(requeueRunning);
@@ -76,7 +77,7 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
   }
 
   async function takeTurn(): Promise<void> {
-    waiting = null;
+    isAnotherWaiting = false;
     if (stopped || interruptions > 0) return;
     running = new AbortController();
     // Set before as well as after, so that downloads still come during a very long upload.
@@ -93,10 +94,14 @@ export function createSyncEngine(context: ProfileContext, hooks: EngineHooks): S
     if (!stopped) cancelTimer = clock.after(delay, () => void (hooks.inForeground() && sync()));
   }
 
-  function sync(options?: { ignoreBackoff: boolean }): Promise<void> {
+  async function sync(options?: { ignoreBackoff: boolean }): Promise<void> {
     ignoreBackoff ||= options?.ignoreBackoff ?? false;
-    waiting ??= turn.runExclusive(takeTurn);
-    return waiting;
+    if (!isAnotherWaiting) {
+      isAnotherWaiting = true;
+      newest = turn.runExclusive(takeTurn);
+    }
+    // A sync that gives way to a newer one is not over until that one is.
+    for (let awaited; awaited !== newest;) await (awaited = newest);
   }
 
   return {

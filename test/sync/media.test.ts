@@ -162,3 +162,15 @@ test("a synced photo leaves the phone after 14 days, and a draft's never does", 
   };
   expect([await heldAfter(13), await heldAfter(2)]).toEqual([2, 1]);
 });
+
+test('Sync now lasts until the queue is sent, though a newer sync takes over its upload', async () => {
+  const { world, phone, wait } = scene;
+  await save(phone, { files: [randomBytes(10_000_000)] });
+  const whenOver = phone
+    .workspace()
+    .syncNow()
+    .then(() => statuses(phone));
+  await wait(500);
+  void phone.workspace().syncNow();
+  expect(await world.finish(whenOver)).toEqual(['synced']);
+});
