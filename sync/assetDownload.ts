@@ -12,15 +12,22 @@ export interface AssetProgress {
   total: number;
 }
 
-const ROWS_PER_PAGE = { min: 100, start: 5000, max: 10_000 };
+/** A page is parsed in one go, so a large one would hold up somebody's typing. */
+const ROWS_PER_PAGE = {
+  userWaits: { min: 100, start: 5000, max: 10_000 },
+  userWorks: { min: 100, start: 2500, max: 2500 },
+};
+type Meanwhile = keyof typeof ROWS_PER_PAGE;
+
 const RESTARTS = 3;
 const UNSEEN = { unseen: true };
 
 async function* stageRegister(
   context: ProfileContext,
   api: SessionApi,
+  meanwhile: Meanwhile,
 ): AsyncGenerator<AssetProgress, number> {
-  const size = createAdaptiveSize(context.clock, ROWS_PER_PAGE);
+  const size = createAdaptiveSize(context.clock, ROWS_PER_PAGE[meanwhile]);
   const pageAt = (cursor: string): ReturnType<SessionApi['assets']> =>
     fetchPage(context, size, (limit) => api.assets({ cursor, limit }));
 
@@ -50,12 +57,13 @@ async function* stageRegister(
 export async function* downloadAssets(
   context: ProfileContext,
   api: SessionApi,
+  meanwhile: Meanwhile,
 ): AsyncGenerator<AssetProgress, void> {
   let version: number | undefined;
   try {
     for (let restarts = 0; version === undefined; restarts += 1) {
       try {
-        version = yield* stageRegister(context, api);
+        version = yield* stageRegister(context, api, meanwhile);
       } catch (error) {
         // 409: the register changed between pages.
         if (!hasStatus(error, 409) || restarts === RESTARTS) throw error;

@@ -17,7 +17,7 @@ import { downloadConfig } from './configDownload';
 import { fetchPage } from './pages';
 import type { ProfileContext } from './profileContext';
 
-const ENTRIES_PER_PAGE = { min: 1, start: 200, max: 800 };
+const ENTRIES_PER_PAGE = { min: 1, start: 200, max: 400 };
 
 type FeedView = Pick<Changes, 'epoch' | 'scope'>;
 
@@ -93,7 +93,7 @@ export async function* downloadChanges(
       continue;
     }
     if (page.assetDbVersion !== (await db.read((sql) => readFact(sql, 'assetDbVersion')))) {
-      yield* downloadAssets(context, api);
+      yield* downloadAssets(context, api, 'userWorks');
     }
     return;
   }
