@@ -6,12 +6,14 @@ import { createDurableStore } from './durableStore';
 
 /** expo-sqlite's pool of files in a browser. */
 const FILE_SLOTS = 6;
+/** Reading a file is slow here, so the cache, of 16 MB, holds all the text that a search scans. */
+const PRAGMAS = 'PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000';
 
 const databaseOf = (profileId: string): string => `${profileId}.db`;
 const journalOf = (profileId: string): string => `${databaseOf(profileId)}-journal`;
 
 function connect(profileId: string): Promise<SqlConnection> {
-  return openSqlite({ name: databaseOf(profileId), pragmas: 'PRAGMA temp_store = MEMORY' });
+  return openSqlite({ name: databaseOf(profileId), pragmas: PRAGMAS });
 }
 
 /** A page that closes mid-transaction leaves its journal in the slot that every write needs. */
