@@ -55,6 +55,10 @@ export async function readRecords(sql: Sql, ids: string[]): Promise<EntryRecord[
   return rows.map(recordFrom);
 }
 
+function recordText(record: EntryRecord): string {
+  return JSON.stringify({ ...record, queue: undefined });
+}
+
 function entryRow(record: EntryRecord, application: Application | undefined): Row {
   const { server } = record;
   const values = shownValuesOf(record);
@@ -80,7 +84,7 @@ function entryRow(record: EntryRecord, application: Application | undefined): Ro
     workflow_state: server?.workflowState ?? null,
     created_at: Date.parse(record.createdAt),
     received_at: server && Date.parse(server.receivedAt),
-    record: JSON.stringify({ ...record, queue: undefined }),
+    record: recordText(record),
   };
 }
 
@@ -99,7 +103,7 @@ function syncItemRow(record: EntryRecord, queue: QueuePlace): Row {
   };
 }
 
-/** The one place that writes an entry, its derived columns and its queue item. */
+/** Writes entries with their derived columns and their queue items. */
 export async function writeRecords(sql: Sql, records: EntryRecord[]): Promise<void> {
   const applications = new Map<string, Application | undefined>();
   for (const id of new Set(records.map((record) => record.applicationId))) {
@@ -123,6 +127,18 @@ export async function writeRecords(sql: Sql, records: EntryRecord[]): Promise<vo
   if (unqueued.length > 0) {
     await sql.query(`DELETE FROM sync_items WHERE entry_id ${IN_LIST}`, [JSON.stringify(unqueued)]);
   }
+}
+
+/** Stores records that are frozen for sending, which changes none of their derived columns. */
+export async function markRunning(sql: Sql, records: EntryRecord[]): Promise<void> {
+  const texts = Object.fromEntries(records.map((record) => [record.id, recordText(record)]));
+  await sql.query('UPDATE entries SET record = value FROM json_each(?) WHERE entries.id = key', [
+    JSON.stringify(texts),
+  ]);
+  const items = records.flatMap((record) =>
+    record.queue ? [syncItemRow(record, { ...record.queue, state: 'running' })] : [],
+  );
+  await upsertRows(sql, 'sync_items', 'entry_id', items);
 }
 
 export async function updateRecords(

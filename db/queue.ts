@@ -2,6 +2,7 @@ import type { EntryRecord } from '@/models/entry';
 import type { Attachment } from '@/models/media';
 import { LONGEST_BACKOFF } from '@/models/syncItem';
 import { ATTACHMENT_COLUMNS } from './attachments';
+import { IN_LIST } from './bulk';
 import type { Sql } from './database';
 import { type ListedEntry, loadEntries } from './entries';
 import { RECORD_COLUMNS, recordFrom, type RecordRow } from './entryRecords';
@@ -13,12 +14,17 @@ const AWAITED_UPLOADS = `json_each(i.awaited_files) awaited
   CROSS JOIN attachments a ON a.id = awaited.value AND a.upload_state <> 'done'`;
 
 /** Due entries whose files are all on the server, oldest first. */
-export async function readyRecords(sql: Sql, now: number, limit: number): Promise<EntryRecord[]> {
+export async function readyRecords(
+  sql: Sql,
+  now: number,
+  limit: number,
+  exceptIds: string[],
+): Promise<EntryRecord[]> {
   const rows = await sql.query<RecordRow>(
     `SELECT ${RECORD_COLUMNS} FROM sync_items i CROSS JOIN entries e ON e.id = i.entry_id
-     WHERE ${DUE} AND NOT EXISTS (SELECT 1 FROM ${AWAITED_UPLOADS})
+     WHERE ${DUE} AND i.entry_id NOT ${IN_LIST} AND NOT EXISTS (SELECT 1 FROM ${AWAITED_UPLOADS})
      ORDER BY i.created_at, i.id LIMIT ?`,
-    [now, limit],
+    [now, JSON.stringify(exceptIds), limit],
   );
   return rows.map(recordFrom);
 }

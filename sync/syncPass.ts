@@ -16,7 +16,7 @@ export type SyncPass = (api: SessionApi, superseded: () => boolean) => Promise<v
 export function createSyncPass(context: ProfileContext): SyncPass {
   const { db, clock, stores, monitor } = context;
   const uploadPiece = createUploader(context);
-  const sendBatch = createEntrySender(context);
+  const sendEntries = createEntrySender(context);
 
   return async (api, superseded) => {
     const isActive = stores.profiles.getState().activeId === context.profileId;
@@ -30,10 +30,10 @@ export function createSyncPass(context: ProfileContext): SyncPass {
       if (!licensed || epoch === refusedEpoch) return false;
       try {
         const uploaded = await uploadPiece(api);
-        let outcome = await sendBatch(api, epoch);
+        let outcome = await sendEntries(api, epoch);
         if (outcome === 'idle') return uploaded;
-        // Batches keep their turn for as long as they get through.
-        while (outcome === 'sent') outcome = await sendBatch(api, epoch);
+        // An answer can make more ready, such as an edit that waited for it.
+        while (outcome === 'sent') outcome = await sendEntries(api, epoch);
         return true;
       } catch (error) {
         if (hasCode(error, ERROR_CODES.epochChanged)) {
