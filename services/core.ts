@@ -12,6 +12,7 @@ export interface Core extends Phone {
   registry: Registry;
   databases: ProfileDatabases;
   inForeground(): boolean;
+  /** Sorts by time, so that an index of ids grows at its end and a commit rewrites few pages. */
   newId(): string;
 }
 

@@ -1,4 +1,4 @@
-import { v4 as randomUuid } from 'uuid';
+import { v7 as timeOrderedUuid } from 'uuid';
 import { createProfileDatabases } from '@/db/database';
 import { isLicensed } from '@/models/appState';
 import { createConnectionMonitor } from '@/sync/connectionMonitor';
@@ -23,7 +23,7 @@ export interface Gaugebook extends Phone {
 }
 
 export function createGaugebook(phone: Phone): Gaugebook {
-  const { device, stores } = phone;
+  const { device, clock, stores } = phone;
   let inForeground = true;
   let watchers: (() => void)[] = [];
   const core: Core = {
@@ -32,7 +32,7 @@ export function createGaugebook(phone: Phone): Gaugebook {
     registry: createRegistry(phone),
     databases: createProfileDatabases(device.databases),
     inForeground: () => inForeground,
-    newId: () => randomUuid({ random: device.randomBytes(16) }),
+    newId: () => timeOrderedUuid({ msecs: clock.now(), random: device.randomBytes(16) }),
   };
   const { monitor, registry } = core;
   const profiles = createOpenProfiles(core);

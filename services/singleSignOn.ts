@@ -1,3 +1,4 @@
+import { v4 as randomUuid } from 'uuid';
 import { Problem } from '@/models/problem';
 import type { SsoExchange, SsoFailure } from '@/models/protocol';
 import { type Core, serverApi } from './core';
@@ -13,7 +14,8 @@ interface Attempt {
 /** Opens the system browser, and gives the address that it came back to. */
 export async function beginSingleSignOn(core: Core): Promise<string | null> {
   const { secrets, signInBrowser, sha256Base64 } = core.device;
-  const attempt: Attempt = { state: core.newId(), codeVerifier: core.newId() + core.newId() };
+  const newSecret = (): string => randomUuid({ random: core.device.randomBytes(16) });
+  const attempt: Attempt = { state: newSecret(), codeVerifier: newSecret() + newSecret() };
   // Stored, because the app may be closed, or its page replaced, before the browser returns.
   await secrets.set(ATTEMPT_KEY, JSON.stringify(attempt));
   const digest = await sha256Base64(attempt.codeVerifier);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { v7 as timeOrderedUuid } from 'uuid';
 import type { z } from 'zod';
 import type { ServerApi, SessionApi } from '@/api/serverApi';
 import type { Application } from '@/models/application';
@@ -61,8 +62,8 @@ export function createOf(
   const now = toInstant(Date.now());
   return {
     op: 'create',
-    opId: randomUUID(),
-    id: randomUUID(),
+    opId: timeOrderedUuid(),
+    id: timeOrderedUuid(),
     applicationId: id,
     configVersion,
     version: 0,
