@@ -10,8 +10,9 @@ interface AssetRows {
 const IN_AREAS = `(@areas = '[]' OR area COLLATE NOCASE IN (SELECT value FROM json_each(@areas)))`;
 
 export function countAssets(site: Site, areas: string[]): number {
+  // With no condition at all, SQLite counts without reading the rows.
   return site
-    .sql(`SELECT count(*) FROM assets WHERE ${IN_AREAS}`)
+    .sql(`SELECT count(*) FROM assets ${areas.length > 0 ? `WHERE ${IN_AREAS}` : ''}`)
     .pluck()
     .get({ areas: JSON.stringify(areas) }) as number;
 }

@@ -1,5 +1,6 @@
 import type { EntryVersion, ServerEntry } from '@/models/protocol';
 import type { Site } from '@/server/src/site/site';
+import { latestSequence } from './sequencesSql';
 
 const person = (id: string): string =>
   `json_object('id', ${id}, 'displayName', (SELECT display_name FROM users WHERE id = ${id}))`;
@@ -27,30 +28,35 @@ export function entryJsonAt(site: Site, sequence: number): string {
   return site.sql(`${SELECT_ENTRY} WHERE v.sequence = ?`).pluck().get(sequence) as string;
 }
 
+type NewVersion = Omit<ServerEntry, 'serverId'>;
+
+// An upsert or a RETURNING here would make SQLite journal every page that each new entry touches.
+function insertEntry(site: Site, entry: NewVersion, sequence: number): number {
+  const { id, applicationId, workflowState, createdBy, createdAt } = entry;
+  const { lastInsertRowid } = site
+    .sql(
+      `INSERT INTO entries (id, application_id, workflow_state, created_by, created_at, sequence)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+    )
+    .run(id, applicationId, workflowState, createdBy.id, createdAt, sequence);
+  return Number(lastInsertRowid);
+}
+
+function advanceEntry(site: Site, { id, workflowState }: NewVersion, sequence: number): number {
+  return site
+    .sql('UPDATE entries SET sequence = ?, workflow_state = ? WHERE id = ? RETURNING number')
+    .pluck()
+    .get(sequence, workflowState, id) as number;
+}
+
 /** Makes this the entry's latest version, creating the entry if it is new. */
 export function appendVersion(
   site: Site,
-  entry: Omit<ServerEntry, 'serverId'>,
+  entry: NewVersion,
   transition: EntryVersion['transition'],
 ): ServerEntry {
-  const { number, sequence } = site
-    .sql(
-      `INSERT INTO entries (id, application_id, workflow_state, created_by, created_at, sequence)
-       VALUES (?, ?, ?, ?, ?, coalesce((SELECT max(sequence) FROM entry_versions), 0) + 1)
-       ON CONFLICT (id) DO UPDATE
-         SET sequence = excluded.sequence, workflow_state = excluded.workflow_state
-       RETURNING number, sequence`,
-    )
-    .get(
-      entry.id,
-      entry.applicationId,
-      entry.workflowState,
-      entry.createdBy.id,
-      entry.createdAt,
-    ) as {
-    number: number;
-    sequence: number;
-  };
+  const sequence = latestSequence(site) + 1;
+  const number = (entry.version === 1 ? insertEntry : advanceEntry)(site, entry, sequence);
   site
     .sql(
       `INSERT INTO entry_versions (

@@ -11,7 +11,7 @@ import { toInstant } from '@/models/time';
 import { type FieldErrors, validateValues } from '@/models/validation';
 import { isLocked, workflowStateOf } from '@/models/workflow';
 import type { User } from '@/server/src/accounts/usersSql';
-import { type Access, accessTo, mayView } from '@/server/src/applications/access';
+import { type Access, mayView } from '@/server/src/applications/access';
 import { findApplicationVersion } from '@/server/src/applications/applicationsSql';
 import { missingMedia, secureMedia } from '@/server/src/media/attachments';
 import type { Site } from '@/server/src/site/site';
@@ -32,6 +32,12 @@ function rightsRefusal(access: Access, op: Operation['op'], current?: ServerEntr
   return null;
 }
 
+/** The form that an entry was saved under, or the current one if that version is unknown. */
+function formAt(site: Site, current: Application, configVersion: number): Application {
+  if (configVersion === current.configVersion) return current;
+  return findApplicationVersion(site, current.id, configVersion) ?? current;
+}
+
 function describeErrors(form: Application, errors: FieldErrors): string {
   return fieldsCovering(form, errors)
     .filter(({ key }) => Object.hasOwn(errors, key))
@@ -40,12 +46,16 @@ function describeErrors(form: Application, errors: FieldErrors): string {
 }
 
 /** Checks rights, then the base, then the values, and writes only if all three pass. */
-export function applyOperation(site: Site, user: User, operation: Operation): OperationResult {
+export function applyOperation(
+  site: Site,
+  user: User,
+  access: Access | undefined,
+  operation: Operation,
+): OperationResult {
   const { opId, op, id, applicationId } = operation;
   const forbidden = { opId, status: 403, code: 'forbidden' } as const;
   const invalid = { opId, status: 422, code: 'invalid_values' } as const;
 
-  const access = accessTo(site, user, applicationId);
   if (!access) return { ...forbidden, message: 'You have no rights in this application' };
   const current = findEntry(site, id);
   const denial = rightsRefusal(access, op, current);
@@ -59,8 +69,7 @@ export function applyOperation(site: Site, user: User, operation: Operation): Op
   const excess = limitRefusal(operation.values);
   if (excess) return { ...invalid, message: excess };
   const now = site.clock.now();
-  const form =
-    findApplicationVersion(site, applicationId, operation.configVersion) ?? access.application;
+  const form = formAt(site, access.application, operation.configVersion);
   const { values, errors, valid } = validateValues(form, operation.values, {
     now,
     decimalMark: '.',
