@@ -28,6 +28,9 @@ import { NoEntries } from './NoEntries';
 import { OlderEntries } from './OlderEntries';
 import { useEntryCount } from './useEntryCount';
 
+/** On a phone. The rest follow once these are on screen. */
+const ROWS_IN_VIEW = 7;
+
 export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>): ReactNode {
   const { applicationId } = route.params;
   const now = useNow();
@@ -81,6 +84,7 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
         renderItem={({ item }) => (
           <EntryRow entry={item} now={now} showApplication={!applicationId} />
         )}
+        initialNumToRender={ROWS_IN_VIEW}
         onEndReached={entries.loadMore}
         refreshControl={pullToSync}
         ListHeaderComponent={
