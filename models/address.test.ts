@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { baseUrlsFor } from './address';
 import { Problem } from './problem';
 

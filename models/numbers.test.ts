@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatNumber, parseNumber } from './numbers';
 
 const marks = fc.constantFrom('.', ',');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applicationWith } from '@/test/support/applicationWith';
 import { titleOf } from './form';
 import { DAY, toInstant } from './time';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY, MINUTE, SECOND } from '@/models/time';
 import type { Fault } from './link';
 import { USERS } from './plant';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { tokenKey } from '@/services/session';
 import { type Plant, preparePlant } from './plant';
 import { runSchedule } from './run';
