@@ -68,7 +68,11 @@ export async function openApplication(phone: Phone, name: string) {
 export async function pickAsset(phone: Phone, code: string, label = 'Asset') {
   await phone.button(startingWith(label)).click();
   await phone.role('searchbox', 'Search code, name or area').fill(code);
-  await phone.role('dialog').getByRole('button', { name: code }).first().click();
+  // The rows move when the results arrive, which would take one from under the tap.
+  const best = phone.role('dialog').getByRole('button').filter({ hasText: /\w/ }).first();
+  await expect(best).toContainText(code);
+  await expect(phone.role('heading', 'Recent')).toBeHidden();
+  await best.click();
 }
 
 /** Saves the open form, and waits for the list. */
