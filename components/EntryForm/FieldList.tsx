@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,6 +9,8 @@ import { SPACE } from '@/styles/layout';
 
 import { FieldRow } from './FieldRow';
 import { useFormStore, useOpenForm } from './FormContext';
+import { RevealContext } from './Revealed';
+import { useFormScroll } from './useFormScroll';
 import { usePageWindow } from './usePageWindow';
 
 /** Hidden fields count, so that showing one moves no other to another page. */
@@ -23,8 +25,7 @@ interface Props {
 export function FieldList({ readOnly, children }: Props): ReactNode {
   const { editor, spotlight } = useOpenForm();
   const { application, values } = editor;
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const { scroll, content, scrollTo, reveal, noteViewport } = useFormScroll();
 
   const all = useMemo(
     () =>
@@ -46,13 +47,6 @@ export function FieldList({ readOnly, children }: Props): ReactNode {
   );
   const { pages, onScroll } = usePageWindow((all.at(-1)?.page ?? 0) + 1, wantedPage);
 
-  const scrollTo = useCallback((row: View) => {
-    if (!content.current) return;
-    row.measureLayout(content.current, (_left, top) =>
-      scroll.current?.scrollTo({ y: top - SPACE.lg, animated: false }),
-    );
-  }, []);
-
   const rowsByPage: ReactNode[][] = [];
   rows.forEach(({ field, page }, index) => {
     (rowsByPage[page] ??= []).push(
@@ -67,7 +61,15 @@ export function FieldList({ readOnly, children }: Props): ReactNode {
   });
 
   return (
-    <ScreenScroll ref={scroll} onScroll={onScroll} tabIndex={readOnly ? 0 : undefined}>
+    <ScreenScroll
+      ref={scroll}
+      onLayout={({ nativeEvent }) => noteViewport({ height: nativeEvent.layout.height })}
+      onScroll={(event) => {
+        noteViewport({ offset: event.nativeEvent.contentOffset.y });
+        onScroll?.(event);
+      }}
+      tabIndex={readOnly ? 0 : undefined}
+    >
       <View ref={content} collapsable={false}>
         {pages.map(({ restingHeight, onLayout }, number) => (
           <View key={number} style={{ height: restingHeight }}>
@@ -80,7 +82,7 @@ export function FieldList({ readOnly, children }: Props): ReactNode {
               ]}
             >
               {number === 0 && children}
-              {rowsByPage[number]}
+              <RevealContext value={reveal}>{rowsByPage[number]}</RevealContext>
             </View>
           </View>
         ))}

@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import { TOO_MANY_ATTACHMENTS } from '@/models/media';
 import { expect, test } from './support/fixtures';
 import { defineForm, NOTE, openCamera } from './support/forms';
 import { attachPhoto } from './support/photos';
@@ -63,4 +64,27 @@ test('a photo whose file is gone is named on its entry, and can be removed', asy
   await phone.tap('Remove');
   await save(phone);
   await form.expectOnServer({ note: 'Cracked guard' });
+});
+
+test('a 21st attachment is refused until one is removed', async ({ site, phone }) => {
+  const form = await defineForm(site, FIELDS);
+  await form.openList(phone);
+  await phone.tap('New entry');
+  const attach = async () => {
+    await (await openCamera(phone, 'Photo')).setFiles('assets/icon.png');
+    await phone.tap('Keep');
+  };
+  for (let count = 0; count < 20; count++) await attach();
+
+  await phone.tap('Photo');
+  await phone.sees(TOO_MANY_ATTACHMENTS);
+  await expect(phone.text('Remove one to add another.')).toBeInViewport();
+
+  await phone.tap('Photo 20, Pending');
+  await phone.tap('Remove photo');
+  await phone.tap('Remove');
+  await attach();
+  await expect(phone.text(TOO_MANY_ATTACHMENTS)).toBeHidden();
+  await save(phone);
+  await form.expectOnServer({ media: Array(20).fill(expect.objectContaining({ kind: 'photo' })) });
 });

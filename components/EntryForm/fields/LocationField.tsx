@@ -10,6 +10,7 @@ import { MESSAGES } from '@/models/messages';
 import { locationValueSchema } from '@/models/values';
 
 import { useOpenForm } from '../FormContext';
+import { Revealed } from '../Revealed';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './types';
 
@@ -56,17 +57,19 @@ export function LocationField({ field, value, error, readOnly, onChange }: Field
       />
       <ProblemNotice problem={locate.problem} />
       {failure && (
-        <Notice tone="warning" {...FAILURES[failure]}>
-          {failure === 'timeout' && (
-            <Button
-              compact
-              icon="crosshair"
-              label="Try with GPS"
-              onPress={() => locate.run(true)}
-            />
-          )}
-          {failure === 'denied' && <OpenSettingsButton />}
-        </Notice>
+        <Revealed>
+          <Notice tone="warning" {...FAILURES[failure]}>
+            {failure === 'timeout' && (
+              <Button
+                compact
+                icon="crosshair"
+                label="Try with GPS"
+                onPress={() => locate.run(true)}
+              />
+            )}
+            {failure === 'denied' && <OpenSettingsButton />}
+          </Notice>
+        </Revealed>
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { CapturePreview } from '../media/CapturePreview';
 import { KINDS, TILE_SIZE } from '../media/kinds';
 import { MediaTiles } from '../media/MediaTiles';
 import { useCapture } from '../media/useCapture';
+import { Revealed } from '../Revealed';
 import { LockedValue } from './LockedValue';
 import type { FieldProps } from './types';
 
@@ -45,7 +46,11 @@ export function MediaField(props: FieldProps): ReactNode {
             </Touchable>
           ))}
       </View>
-      {camera.setback === 'denied' && <CameraRefusedNotice />}
+      {camera.setback === 'denied' && (
+        <Revealed>
+          <CameraRefusedNotice />
+        </Revealed>
+      )}
       {camera.setback === 'interrupted' && (
         <Notice
           tone="warning"
@@ -57,7 +62,11 @@ export function MediaField(props: FieldProps): ReactNode {
       {camera.preview ? (
         <CapturePreview capture={camera.preview} camera={camera} />
       ) : (
-        <ProblemNotice problem={camera.problem} />
+        camera.problem && (
+          <Revealed>
+            <ProblemNotice problem={camera.problem} />
+          </Revealed>
+        )
       )}
     </>
   );
