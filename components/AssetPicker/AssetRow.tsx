@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as Span, View } from 'react-native';
+import { Text as Span } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { TitleLine } from '@/components/ui/TitleLine';
 import { themedStyles } from '@/context/ThemeContext';
 import type { Asset } from '@/models/asset';
-import { SPACE } from '@/styles/layout';
 
 import { matchRuns } from './matchRuns';
 
@@ -33,22 +33,19 @@ export function AssetRow({ asset, query, onPress }: Props): ReactNode {
       : text;
 
   return (
-    <Card dense onPress={onPress} style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{highlighted(asset.code)}</Text>
-        {asset.name !== asset.code && (
-          <Text variant="caption" color="secondary">
-            {highlighted(asset.name)}
-          </Text>
-        )}
-      </View>
-      {!!asset.area && <Tag icon="map-pin" label={asset.area} />}
+    <Card dense onPress={onPress}>
+      <TitleLine title={highlighted(asset.code)}>
+        {!!asset.area && <Tag icon="map-pin" label={asset.area} />}
+      </TitleLine>
+      {asset.name !== asset.code && (
+        <Text variant="caption" color="secondary">
+          {highlighted(asset.name)}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1 },
   match: { color: colors.success, backgroundColor: colors.successTint },
 }));

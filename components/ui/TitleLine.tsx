@@ -6,7 +6,13 @@ import { SPACE } from '@/styles/layout';
 import { Text } from './Text';
 
 /** A card's title, with a tag or a figure at its end, or below where both do not fit. */
-export function TitleLine({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+export function TitleLine({
+  title,
+  children,
+}: {
+  title: ReactNode;
+  children?: ReactNode;
+}): ReactNode {
   return (
     <View style={styles.line}>
       <Text variant="strong">{title}</Text>
