@@ -28,6 +28,8 @@ export function watchQuery<Data>(
         (data) => ({ data, problem: null }),
         (error: unknown) => ({ problem: toProblem(error) }),
       );
+      // Lets the screen's other reads finish, so that all their results are drawn at once.
+      await db.read(async () => undefined).catch(() => undefined);
       if (!watching) return;
       report(reading);
       await new Promise<void>((rested) => clock.after(REST_MS, rested));

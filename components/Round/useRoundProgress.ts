@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useQuery, type Query } from '@/context/useQuery';
 import { roundProgress, type RoundProgress } from '@/db/rounds';
 import type { Round } from '@/models/application';
@@ -9,7 +11,7 @@ export function useRoundProgress(
   round: Round | undefined,
   now: number,
 ): Query<RoundProgress | undefined> {
-  const periodStart = round && currentPeriod(round, now).start;
+  const periodStart = useMemo(() => round && currentPeriod(round, now).start, [round, now]);
   return useQuery(
     async (sql) => round && roundProgress(sql, applicationId, round, now),
     [applicationId, round, periodStart],
