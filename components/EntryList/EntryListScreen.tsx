@@ -99,12 +99,12 @@ export function EntryListScreen({ navigation, route }: StackProps<'EntryList'>):
                 />
               )}
             </Card>
-            {count === null && <FirstDownloadNotice />}
             {!filter &&
               !selection.search &&
               application?.rounds.map((round) => (
                 <RoundCard key={round.name} applicationId={application.id} round={round} />
               ))}
+            {count === null && <FirstDownloadNotice />}
           </View>
         }
         ListEmptyComponent={<View>{placeholder()}</View>}

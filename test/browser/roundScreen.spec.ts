@@ -4,10 +4,10 @@ import type { TestSite } from '@/test/support/testSite';
 import { cameraShowing } from './support/fakeCamera';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
-import { openApplication, row, signIn } from './support/steps';
+import { connect, enterLogin, openApplication, row, signIn } from './support/steps';
 
 /** A colleague has read the first stop and skipped the second, two hours into a period of eight. */
-async function openReadings(site: TestSite, phone: Phone, rights?: string) {
+async function addReadings(site: TestSite, rights?: string) {
   const codes = ['P-1', 'P-2', 'P-3', 'P-4'];
   await site.addAssets([...codes, 'P-9'].map((code) => ({ code, name: 'Pump', area: 'North' })));
   const startsAt = toInstant(Date.now() - 2 * HOUR).slice(11, 16);
@@ -39,13 +39,12 @@ async function openReadings(site: TestSite, phone: Phone, rights?: string) {
     asset: site.asset('P-2'),
     [SKIP_REASON_FIELD.key]: 'Isolated',
   });
-
-  await signIn(phone, user);
-  await openApplication(phone, 'Readings');
+  return user;
 }
 
 async function openRound(site: TestSite, phone: Phone, rights?: string) {
-  await openReadings(site, phone, rights);
+  await signIn(phone, await addReadings(site, rights));
+  await openApplication(phone, 'Readings');
   await row(phone, 'North pumps').filter({ hasText: '2 of 4' }).click();
   await expect(phone.role('heading', 'North pumps')).toBeVisible();
 }
@@ -53,7 +52,9 @@ async function openRound(site: TestSite, phone: Phone, rights?: string) {
 test('during a first download, nothing is said to be empty or undone', async ({ site, phone }) => {
   // Signing in asks for one entry, and the download proper for more.
   const download = site.network.hold(/v1.changes.*limit=\d\d/);
-  await openReadings(site, phone);
+  await connect(phone);
+  await enterLogin(phone, await addReadings(site));
+  await openApplication(phone, 'Readings');
   await phone.sees('Entries are still arriving');
   await phone.role('searchbox').fill('nothing like this');
   await expect(phone.button(/P-1/)).toBeHidden();

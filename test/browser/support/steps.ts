@@ -37,11 +37,12 @@ export async function expectApplications(phone: Phone, names: string[]) {
   await expect(rows).toHaveCount(names.length);
 }
 
-/** From a fresh install to this user's home screen. */
+/** From a fresh install to this user's home screen, after which no download moves the rows. */
 export async function signIn(phone: Phone, login: Login) {
   await connect(phone);
   await enterLogin(phone, login);
   await expectHomeOf(phone, login);
+  await phone.sees(/^Last sync/);
 }
 
 export function showTab(phone: Phone, name: 'Applications' | 'Sync' | 'Profiles') {
@@ -53,6 +54,7 @@ export async function addProfile(phone: Phone, login: Login) {
   await phone.tap('Add profile');
   await enterLogin(phone, login);
   await expectHomeOf(phone, login);
+  await phone.sees(/^Last sync/);
 }
 
 export async function tapOnProfile(phone: Phone, user: Login, name: 'Switch' | 'Sign out') {
