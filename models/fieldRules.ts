@@ -2,7 +2,13 @@ import type { z } from 'zod';
 import type { FieldDef, FieldType } from './application';
 import { type DecimalMark, formatNumber, parseNumber } from './numbers';
 import { DAY, toInstant } from './time';
-import { assetValueSchema, instantSchema, locationValueSchema, mediaValueSchema } from './values';
+import {
+  assetValueSchema,
+  instantSchema,
+  type LocationValue,
+  locationValueSchema,
+  mediaValueSchema,
+} from './values';
 
 const DEFAULT_MAX_LENGTH = 4000;
 
@@ -24,6 +30,10 @@ interface FieldRule {
 
 export function withUnit(value: number, field: FieldDef, decimalMark: DecimalMark): string {
   return formatNumber(value, decimalMark) + (field.unit ? ` ${field.unit}` : '');
+}
+
+export function formatCoordinates({ lat, lon }: LocationValue): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
 function shapedRule<T>(
@@ -118,8 +128,7 @@ const RULES: Record<FieldType, FieldRule> = {
   location: shapedRule(
     locationValueSchema,
     'Capture a location',
-    ({ lat, lon, accuracyM }) =>
-      `${lat.toFixed(5)}, ${lon.toFixed(5)} (±${Math.round(accuracyM)} m)`,
+    (place) => `${formatCoordinates(place)} (±${Math.round(place.accuracyM)} m)`,
   ),
 };
 

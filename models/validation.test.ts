@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { applicationWith } from '@/test/support/applicationWith';
+import { FIELD_TYPES } from './application';
 import { titleOf } from './form';
 import { DAY, toInstant } from './time';
 import { validateInputs } from './validation';
@@ -71,16 +72,7 @@ test('a time is kept exactly, and refused only past 24 hours ahead', () => {
 });
 
 test('no value of any shape crashes validation or a title', () => {
-  const types = fc.constantFrom(
-    'text',
-    'number',
-    'datetime',
-    'choice',
-    'checkbox',
-    'asset',
-    'media',
-    'location',
-  );
+  const types = fc.constantFrom(...FIELD_TYPES);
   fc.assert(
     fc.property(types, fc.jsonValue(), (type, it) => {
       const { errors, valid } = check({ type }, it);

@@ -6,6 +6,7 @@ import { Notice, ProblemNotice } from '@/components/ui/Notice';
 import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import { useAction } from '@/components/ui/useAction';
 import type { LocationFailure } from '@/device/types';
+import { formatCoordinates } from '@/models/fieldRules';
 import { MESSAGES } from '@/models/messages';
 import { locationValueSchema } from '@/models/values';
 
@@ -49,7 +50,7 @@ export function LocationField({ field, value, error, readOnly, onChange }: Field
         readOnly={readOnly}
         icon="map-pin"
         busy={locate.busy}
-        text={stamp && `${stamp.lat.toFixed(5)}, ${stamp.lon.toFixed(5)}`}
+        text={stamp && formatCoordinates(stamp)}
         detail={stamp && `±${Math.round(stamp.accuracyM)} m · ${formatDateTime(stamp.capturedAt)}`}
         placeholder={locate.busy ? 'Finding your position…' : 'Tap to add location'}
         onPress={() => locate.run(false)}
